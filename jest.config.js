@@ -1,0 +1,33 @@
+const ES_MODULE_PACKAGES = [
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'lucide-react-native',
+  'react-error-boundary',
+  'react-native[^/]*',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: 'unit',
+      testMatch: ['<rootDir>/test/unit/**/*.test.js'],
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: ['<rootDir>/test/app/**/*.test.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeModules.js'],
+      transform: {'\\.mjs$': 'babel-jest'},
+      transformIgnorePatterns: [
+        `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+      ],
+    },
+  ],
+};
