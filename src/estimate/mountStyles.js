@@ -1,0 +1,9 @@
+export const MOUNT_STYLE_LABELS = {
+  matted: 'Matted',
+  doubleMat: 'Double mat',
+  float: 'Float',
+  noMat: 'No mat',
+};
+
+export const hasMat = mountStyle =>
+  mountStyle === 'matted' || mountStyle === 'doubleMat';

@@ -1,0 +1,58 @@
+/** Prints lengths. `format` is `{unit, inchFormat}`, as in the app settings. */
+import {TICKS_PER_UNIT, isFiniteDecimal, roundToHundredths} from './length';
+import {divideRounded, formatScaledInteger, trimDecimalZeros} from './numbers';
+
+const TICKS_PER_64TH_INCH = TICKS_PER_UNIT.in / 64;
+
+const computeGcd = (a, b) => (b === 0 ? a : computeGcd(b, a % b));
+
+const formatMixedFraction = (ticks, unit) => {
+  const ticksPerUnit = TICKS_PER_UNIT[unit];
+  const remainder = ticks % ticksPerUnit;
+  const whole = (ticks - remainder) / ticksPerUnit;
+  if (remainder === 0) {
+    return String(whole);
+  }
+  const divisor = computeGcd(ticksPerUnit, remainder);
+  const fraction = `${remainder / divisor}/${ticksPerUnit / divisor}`;
+  return whole === 0 ? fraction : `${whole} ${fraction}`;
+};
+
+/**
+ * Prints a length without its unit: in full if it was typed in `format.unit`,
+ * otherwise to 0.01.
+ */
+export const formatLength = (length, format) => {
+  const {ticks} = length;
+  const {unit, inchFormat} = format;
+  if (ticks < 0) {
+    return `-${formatLength({...length, ticks: -ticks}, format)}`;
+  }
+  const prefersFraction = unit === 'in' && inchFormat === 'fraction';
+  if (prefersFraction && ticks % TICKS_PER_64TH_INCH === 0) {
+    return formatMixedFraction(ticks, unit);
+  }
+  if (length.unit !== unit) {
+    const rounded = roundToHundredths(ticks, unit);
+    return rounded === 0 && ticks > 0 ? '<0.01' : String(rounded);
+  }
+  return isFiniteDecimal(ticks, unit)
+    ? trimDecimalZeros((ticks / TICKS_PER_UNIT[unit]).toFixed(8))
+    : formatMixedFraction(ticks, unit);
+};
+
+/** Prints "16×20", or "7 1/2 × 9 1/2" when a side has a fraction. */
+export const formatSize = ({w, h}, format) => {
+  const text = `${formatLength(w, format)}×${formatLength(h, format)}`;
+  return text.includes('/') ? text.replace('×', ' × ') : text;
+};
+
+export const formatSizeWithUnit = (size, format) =>
+  `${formatSize(size, format)} ${format.unit}`;
+
+/** Prints BigInt square ticks as square `unit`, to 0.01. */
+export const formatArea = (area, unit) => {
+  const ticksPerUnit = BigInt(TICKS_PER_UNIT[unit]);
+  const hundredths = divideRounded(area * 100n, ticksPerUnit * ticksPerUnit);
+  return trimDecimalZeros(formatScaledInteger(hundredths, 2));
+};
