@@ -43,7 +43,10 @@ const createStoredFieldSchema = ({kind, defaultValue}) => {
   if (kind !== 'length') {
     return v.optional(v.any(), defaultValue);
   }
-  return defaultValue === undefined ? v.number() : v.nullish(v.number(), null);
+  if (defaultValue === null) {
+    return v.nullish(v.number(), null);
+  }
+  return defaultValue === undefined ? v.number() : v.optional(v.number());
 };
 
 /**

@@ -11,9 +11,9 @@ export const getExactLength = (record, field) => {
   if (typed) {
     return createLength(typed.value, typed.unit);
   }
-  return record[field] === null
-    ? null
-    : createLength(record[field], record.unit);
+  return typeof record[field] === 'number'
+    ? createLength(record[field], record.unit)
+    : null;
 };
 
 /**

@@ -1,0 +1,61 @@
+import {formatMoney} from '~utils/money';
+import {joinParts} from '~utils/text';
+import {
+  appendUnreliableMark,
+  describeBuyCost,
+  describeMatArea,
+  describeMountMix,
+  listCostLines,
+} from '../costLines';
+import {MOUNT_STYLE_LABELS} from '../mountStyles';
+import {PLANNING_TEXT, composeDocument} from './layout';
+
+const formatJobLine = ({job, room, frameText, openingText, note}) =>
+  joinParts([
+    room,
+    MOUNT_STYLE_LABELS[job.mountStyle].toLowerCase(),
+    `${job.quantity} × frame ${frameText}`,
+    `opening ${openingText}`,
+    note,
+  ]);
+
+const formatCostLine = line => {
+  const indent = line.isColorLine ? '  ' : '';
+  const details = joinParts([line.count, line.cost, line.planNote]);
+  return appendUnreliableMark(
+    `${indent}${line.label}: ${details}`,
+    line.isUnreliable,
+  );
+};
+
+const formatBuyLine = (totals, format) => {
+  if (!totals.isPlanned) {
+    return PLANNING_TEXT;
+  }
+  return (
+    totals.extraSheetsText &&
+    `To buy, with ${totals.extraSheetsText}: ${describeBuyCost(totals, format)}`
+  );
+};
+
+/** `totals` comes from computePurchase, or from computeTotals while planning. */
+export const buildReceipt = (totals, {format, date, projectName}) =>
+  composeDocument(
+    {title: 'Fourply materials estimate', date, unit: format.unit, projectName},
+    [
+      totals.summaries.map(formatJobLine),
+      [
+        `Mount mix: ${describeMountMix(totals)}`,
+        `Mat area: ${describeMatArea(totals, format)}`,
+        ...listCostLines(totals, format).map(formatCostLine),
+        `Total: ${formatMoney(totals.cost, format.currency)}`,
+        formatBuyLine(totals, format),
+      ],
+      [
+        `Waste: ${totals.wastePct}%`,
+        ...totals.warnings,
+        totals.hasOversize &&
+          '! marks an unreliable count: a piece is larger than its sheet.',
+      ],
+    ],
+  );
