@@ -1,0 +1,2 @@
+export {formatJobTable} from './formatJobTable';
+export {parseJobTable} from './parseJobTable';
