@@ -4,6 +4,7 @@ import {resolveBorders, sumBorders} from '~estimate/geometry';
 import {MOUNT_STYLE_LABELS, hasMat} from '~estimate/mountStyles';
 import {formatLength} from '~utils/formatLength';
 import {ZERO_LENGTH, createLength, halveLength} from '~utils/length';
+import {truncateText} from '~utils/text';
 import {
   defineChoiceField,
   defineCountField,
@@ -107,6 +108,11 @@ const validateValues = (values, settings) => {
 
 export const JOB_FORM = {fields, getInactiveValues, validateValues};
 
+/** Renaming a project. Unlike a job's project, the new name is required. */
+export const PROJECT_FORM = {
+  fields: {name: defineTextField('Project name', {maxLength: MAX_NAME_LENGTH})},
+};
+
 /** The values that a new job starts with; its other fields start empty. */
 export const NEW_JOB_VALUES = {
   ...Object.fromEntries(
@@ -117,6 +123,15 @@ export const NEW_JOB_VALUES = {
   mountStyle: 'matted',
   quantity: 1,
 };
+
+const COPY_SUFFIX = ' (copy)';
+
+/** Appends " (copy)", shortening `room` so that the result is a valid name. */
+export const createCopyName = room =>
+  (
+    truncateText(room, MAX_NAME_LENGTH - COPY_SUFFIX.length).trimEnd() +
+    COPY_SUFFIX
+  ).trimStart();
 
 export const parseStoredJob = createRecordParser(JOB_FORM, {
   id: v.pipe(v.string(), v.nonEmpty()),

@@ -6,3 +6,5 @@ export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 200;
 
 export const UNDO_TIMEOUT_MS = 5000;
+
+export const JOB_LIMIT_MESSAGE = `The limit is ${MAX_JOB_COUNT} jobs. Delete one to add another.`;

@@ -71,3 +71,19 @@ export const listCostLines = (totals, {currency}) => {
 
 export const describeBuyCost = ({buyCost, hasOversize}, {currency}) =>
   appendUnreliableMark(formatMoney(buyCost, currency), hasOversize);
+
+export const PLANNING_TEXT = 'Planning the cuts…';
+
+/** Says in a few words how the cut plan compares with the area estimate. */
+export const describePlanOutcome = totals => {
+  if (!totals.isPlanned) {
+    return PLANNING_TEXT;
+  }
+  if (totals.extraSheetsText) {
+    const subject = totals.hasOversize ? 'the pieces that fit' : 'every piece';
+    return `Cutting ${subject} takes ${totals.extraSheetsText}`;
+  }
+  return totals.hasOversize
+    ? 'Some pieces are larger than their sheet'
+    : 'Every piece cuts from the estimated sheets';
+};

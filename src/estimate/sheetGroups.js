@@ -1,5 +1,9 @@
 /** Splits a planned stock into groups of identical sheets and sums it up. */
-import {formatLength, formatSizeWithUnit} from '~utils/formatLength';
+import {
+  formatLength,
+  formatSize,
+  formatSizeWithUnit,
+} from '~utils/formatLength';
 import {sumBigInts} from '~utils/numbers';
 import {computeArea} from '~utils/size';
 import {formatCount, joinParts} from '~utils/text';

@@ -1,6 +1,7 @@
 /** The bench's document: every mat layer, then the cuts of every sheet. */
 import {formatLength, formatSize} from '~utils/formatLength';
 import {formatCount, joinParts, joinWithAnd} from '~utils/text';
+import {PLANNING_TEXT} from '../costLines';
 import {MOUNT_STYLE_LABELS} from '../mountStyles';
 import {
   describeOversizeGroup,
@@ -10,7 +11,7 @@ import {
   listSheetGroups,
 } from '../sheetGroups';
 import {describeSheetGroup} from '../sheetInstructions';
-import {PLANNING_TEXT, composeDocument} from './layout';
+import {composeDocument} from './layout';
 
 const listMatLines = (name, {color}, {borders, opening}, format) => {
   const [side, top, bottom] = [borders.side, borders.top, borders.bottom].map(

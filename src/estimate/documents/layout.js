@@ -6,8 +6,6 @@ import {toSingleLine} from '~utils/text';
 export const DISCLAIMER =
   'Estimate only — verify rabbet, reveal, cutter settings, glazing fit and shop requirements.';
 
-export const PLANNING_TEXT = 'Planning the cuts…';
-
 /**
  * Joins `sections`, each an array of lines, into one text. Falsy lines and
  * empty sections are omitted.

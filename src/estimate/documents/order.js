@@ -1,9 +1,9 @@
 /** The supplier's document. It contains no room, note or project name. */
 import {formatSize} from '~utils/formatLength';
 import {formatCount, joinParts} from '~utils/text';
-import {appendUnreliableMark} from '../costLines';
+import {PLANNING_TEXT, appendUnreliableMark} from '../costLines';
 import {groupByFrameSize} from '../planRequest';
-import {PLANNING_TEXT, composeDocument} from './layout';
+import {composeDocument} from './layout';
 
 const listStockLines = ({sheet, color, buyCount, oversize}, format) => [
   appendUnreliableMark(

@@ -1,6 +1,7 @@
 import {formatMoney} from '~utils/money';
 import {joinParts} from '~utils/text';
 import {
+  PLANNING_TEXT,
   appendUnreliableMark,
   describeBuyCost,
   describeMatArea,
@@ -8,11 +9,11 @@ import {
   listCostLines,
 } from '../costLines';
 import {MOUNT_STYLE_LABELS} from '../mountStyles';
-import {PLANNING_TEXT, composeDocument} from './layout';
+import {composeDocument} from './layout';
 
-const formatJobLine = ({job, room, frameText, openingText, note}) =>
+/** Returns a job's receipt line after its room. */
+export const describeJob = ({job, frameText, openingText, note}) =>
   joinParts([
-    room,
     MOUNT_STYLE_LABELS[job.mountStyle].toLowerCase(),
     `${job.quantity} × frame ${frameText}`,
     `opening ${openingText}`,
@@ -43,7 +44,7 @@ export const buildReceipt = (totals, {format, date, projectName}) =>
   composeDocument(
     {title: 'Fourply materials estimate', date, unit: format.unit, projectName},
     [
-      totals.summaries.map(formatJobLine),
+      totals.summaries.map(item => `${item.room} · ${describeJob(item)}`),
       [
         `Mount mix: ${describeMountMix(totals)}`,
         `Mat area: ${describeMatArea(totals, format)}`,

@@ -81,6 +81,12 @@ const jobsSlice = createSlice({
       state.addedIds = [];
     },
 
+    /** Replaces both arrays, which restarts the Undo timeout. */
+    renewUndo: state => {
+      state.addedIds = [...original(state).addedIds];
+      state.deleted = [...original(state).deleted];
+    },
+
     /** Ends the Undo only if `payload` is still its `deleted` or `addedIds`. */
     expireUndo: (state, {payload: entries}) => {
       if (original(state).addedIds === entries) {
@@ -111,6 +117,7 @@ export const {
   deleteAllJobs,
   undoDelete,
   undoAdd,
+  renewUndo,
   expireUndo,
 } = jobsSlice.actions;
 export default jobsSlice.reducer;

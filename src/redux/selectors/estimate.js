@@ -12,8 +12,9 @@ const selectEstimateContext = createSelector(
 );
 
 // After one edit, only the edited job is summarized again.
-const selectJobSummarizer = createSelector([selectEstimateContext], context =>
-  weakMapMemoize(job => summarizeJob(job, context)),
+export const selectJobSummarizer = createSelector(
+  [selectEstimateContext],
+  context => weakMapMemoize(job => summarizeJob(job, context)),
 );
 
 /** Summaries of the chosen project's jobs, including those marked done. */

@@ -34,3 +34,9 @@ export const selectUnreadableTexts = createSelector(
   ({backups, pendingText}) =>
     pendingText ? [...backups, pendingText] : backups,
 );
+
+/** Includes the ids of deleted jobs that Undo can still restore. */
+export const selectUsedJobIds = state => [
+  ...selectJobs(state).map(({id}) => id),
+  ...state.jobs.deleted.map(({job}) => job.id),
+];

@@ -1,0 +1,117 @@
+/** The editor's one-tap operations on a job draft. */
+import {sumBorders} from '~estimate/geometry';
+import {fitBorders, fitFrame, splitVerticalBorders} from '~estimate/matFitting';
+import {halveLength} from '~utils/length';
+import {getExactLength} from '~utils/recordLengths';
+import {joinWithAnd} from '~utils/text';
+import {
+  JOB_EDITOR_FORM,
+  parseJobDraft,
+  readBorders,
+  setJobValues,
+  setVerticalBorders,
+} from './jobDraft';
+import {findNearestFrames} from './standardSizes';
+
+export const SIZE_FIELDS = {
+  frame: {w: 'frameW', h: 'frameH'},
+  artwork: {w: 'artW', h: 'artH'},
+};
+
+export const listFieldLabels = names =>
+  joinWithAnd(
+    names.map(name => JOB_EDITOR_FORM.fields[name].label.toLowerCase()),
+  );
+
+/** Sets whichever of `frame`, `artwork` and `borders` is given. */
+export const setJobGeometry = (draft, {frame, artwork, borders}, settings) => {
+  const values = {
+    ...(frame && {frameW: frame.w, frameH: frame.h}),
+    ...(artwork && {artW: artwork.w, artH: artwork.h}),
+    ...(borders && {border: borders.side}),
+  };
+  const updated = setJobValues(draft, values, settings);
+  return borders ? setVerticalBorders(updated, borders, settings) : updated;
+};
+
+/** Returns the input of fitBorders and fitFrame, or `{error}`. */
+const readFittingInput = (draft, requiredFields, settings) => {
+  const {values} = parseJobDraft(draft, settings);
+  const missingFields = requiredFields.filter(name => !(name in values));
+  if (missingFields.length > 0) {
+    return {error: `Enter the ${listFieldLabels(missingFields)} first`};
+  }
+  return {
+    frame: {w: values.frameW, h: values.frameH},
+    artwork: {w: values.artW, h: values.artH},
+    borders: readBorders(values),
+    bottomWeight: values.bottomWeight,
+    overlap: getExactLength(settings, 'overlap'),
+    unit: settings.unit,
+  };
+};
+
+/** Returns `{borders}` for the draft's frame and artwork, or `{error}`. */
+export const suggestBorders = (draft, settings) => {
+  const input = readFittingInput(
+    draft,
+    ['frameW', 'frameH', 'artW', 'artH', 'bottomWeight'],
+    settings,
+  );
+  return input.error ? input : fitBorders(input);
+};
+
+/**
+ * Returns `{options}` for the draft's artwork and borders, or `{error}`. Each
+ * option is `{frame, borders, name?}`: the exact size, then standard frames.
+ */
+export const suggestFrames = (draft, settings) => {
+  const input = readFittingInput(
+    draft,
+    ['artW', 'artH', 'border', 'borderTop', 'borderBottom', 'bottomWeight'],
+    settings,
+  );
+  const exact = input.error ? input : fitFrame(input);
+  if (exact.error) {
+    return exact;
+  }
+  const standardOptions = findNearestFrames(exact.frame, settings.unit)
+    .map(({name, size: frame}) => ({
+      name,
+      frame,
+      borders: fitBorders({...input, frame}).borders,
+    }))
+    .filter(({borders}) => borders);
+  return {
+    options: [{frame: exact.frame, borders: input.borders}, ...standardOptions],
+  };
+};
+
+const swapSizeFields = entries => ({
+  ...entries,
+  frameW: entries.frameH,
+  frameH: entries.frameW,
+  artW: entries.artH,
+  artH: entries.artW,
+});
+
+/** Swaps portrait and landscape. The opening turns; the weight stays at the bottom. */
+export const rotateJobDraft = (draft, settings) => {
+  const rotated = {
+    inputs: swapSizeFields(draft.inputs),
+    presets: swapSizeFields(draft.presets),
+  };
+  const {values} = parseJobDraft(draft, settings);
+  const borders = readBorders(values);
+  if (!borders || !values.bottomWeight) {
+    return rotated;
+  }
+  const total = sumBorders(borders);
+  const rotatedBorders = {
+    side: halveLength(total.h),
+    top: borders.side,
+    bottom: borders.side,
+    ...splitVerticalBorders(total.w, values.bottomWeight),
+  };
+  return setJobGeometry(rotated, {borders: rotatedBorders}, settings);
+};
