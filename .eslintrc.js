@@ -48,6 +48,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: {es2022: true},
+  globals: {performance: 'readonly'},
   ignorePatterns: ['build/', 'coverage/'],
   settings: {
     'import/resolver': {'babel-module': {}},

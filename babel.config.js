@@ -22,6 +22,11 @@ module.exports = api => {
         {disableImportExportTransform: isWebpack},
       ],
     ],
-    plugins: [['module-resolver', {alias}], 'react-native-worklets/plugin'],
+    plugins: [
+      // Memoizes components and hooks. It must run before other plugins.
+      'react-compiler',
+      ['module-resolver', {alias}],
+      'react-native-worklets/plugin',
+    ],
   };
 };

@@ -1,0 +1,11 @@
+import {useWindowDimensions} from 'react-native';
+
+const MIN_REGULAR_HEIGHT = 500;
+
+/** True on a phone in landscape, or with very large text. */
+const useIsShortWindow = () => {
+  const {height, fontScale} = useWindowDimensions();
+  return height / fontScale < MIN_REGULAR_HEIGHT;
+};
+
+export default useIsShortWindow;

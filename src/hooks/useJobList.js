@@ -1,0 +1,32 @@
+import {useDeferredValue, useState} from 'react';
+import {useSelector} from 'react-redux';
+import {JOB_LIMIT_MESSAGE, MAX_JOB_COUNT} from '~config/limits';
+import {selectJobRows} from '~redux/selectors/jobList';
+import {selectJobCapacity, selectJobCount} from '~redux/selectors/worksheet';
+
+const MIN_SEARCHABLE_JOB_COUNT = 10;
+
+const PENDING_UNDO_MESSAGE = `The limit is ${MAX_JOB_COUNT} jobs. A deleted job counts until its Undo ends.`;
+
+/** Returns the rows of the Jobs screen, its search and its limit note. */
+const useJobList = () => {
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const rows = useSelector(state => selectJobRows(state, deferredQuery));
+  const jobCount = useSelector(selectJobCount);
+  const isFull = useSelector(state => selectJobCapacity(state) <= 0);
+  const limitMessage =
+    jobCount < MAX_JOB_COUNT ? PENDING_UNDO_MESSAGE : JOB_LIMIT_MESSAGE;
+
+  return {
+    rows,
+    hasJobs: jobCount > 0,
+    limitNote: isFull ? limitMessage : null,
+    isSearchable:
+      jobCount >= MIN_SEARCHABLE_JOB_COUNT || (jobCount > 0 && query !== ''),
+    query,
+    setQuery,
+  };
+};
+
+export default useJobList;
