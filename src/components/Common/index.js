@@ -1,0 +1,17 @@
+export {default as ActionButton} from './ActionButton';
+export {default as CheckRow} from './CheckRow';
+export {default as Chip} from './Chip';
+export {default as ChoiceGroup} from './ChoiceGroup';
+export {default as Disclosure} from './Disclosure';
+export {default as EmptyMessage} from './EmptyMessage';
+export {default as Notice} from './Notice';
+export {default as Panel} from './Panel';
+export {default as Pill} from './Pill';
+export {default as RoundButton} from './RoundButton';
+export {default as ScrollRow} from './ScrollRow';
+export {default as StatusLine} from './StatusLine';
+export {default as TextField} from './TextField';
+export {default as ThemedIcon} from './ThemedIcon';
+export {default as ThemedText} from './ThemedText';
+export {default as TouchTarget} from './TouchTarget';
+export {default as WrapRow} from './WrapRow';

@@ -1,0 +1,55 @@
+/**
+ * ScreenFooter: the fixed bottom bar, which stays above the keyboard. On wide
+ * windows the keyboard bar and the buttons share one row.
+ *
+ * Props:
+ *   note         text that explains a disabled button
+ *   keyboardBar  a KeyboardBar
+ *   buttons      ActionButtons
+ *   onLayout
+ */
+import {StyleSheet, View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ThemedText, WrapRow} from '~components/Common';
+import {usePalette} from '~context/PaletteContext';
+import ContentColumn from './ContentColumn';
+
+const ScreenFooter = ({note, keyboardBar, buttons, onLayout}) => {
+  const palette = usePalette();
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView
+      offset={{opened: bottom}}
+      style={[
+        styles.footer,
+        {
+          backgroundColor: palette.panel,
+          borderColor: palette.separator,
+          paddingBottom: bottom,
+        },
+      ]}>
+      <View onLayout={onLayout}>
+        <ContentColumn style={styles.column}>
+          {note ? (
+            <ThemedText variant="detail" color="secondaryText">
+              {note}
+            </ThemedText>
+          ) : null}
+          <WrapRow>
+            {keyboardBar && <View style={styles.cell}>{keyboardBar}</View>}
+            {buttons && <WrapRow style={styles.cell}>{buttons}</WrapRow>}
+          </WrapRow>
+        </ContentColumn>
+      </View>
+    </KeyboardStickyView>
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: {borderTopWidth: StyleSheet.hairlineWidth},
+  column: {gap: 8, paddingVertical: 10},
+  cell: {flexBasis: 250, flexGrow: 1, flexShrink: 1},
+});
+
+export default ScreenFooter;
