@@ -1,0 +1,66 @@
+import Scissors from 'lucide-react-native/icons/scissors';
+import {ChoiceGroup, EmptyMessage} from '~components/Common';
+import ListScreen from '~containers/ListScreen';
+import ScreenHeader from '~containers/ScreenHeader';
+import {PLANNING_TEXT} from '~estimate/costLines';
+import {describeSheet} from '~estimate/sheetGroups';
+import useCutPlan from '~hooks/useCutPlan';
+import useSettings from '~hooks/useSettings';
+import {joinParts} from '~utils/text';
+import SheetGroupPanel from './components/SheetGroupPanel';
+import StockPanel from './components/StockPanel';
+
+const PLANNING_MESSAGE = {
+  title: PLANNING_TEXT,
+  message: 'You can keep working while this finishes.',
+};
+
+const NO_PIECES_MESSAGE = {
+  title: 'Nothing to cut',
+  message: 'No open job needs this material.',
+};
+
+const getItemKey = item => item.key;
+
+const renderItem = ({stock, group}) =>
+  group ? <SheetGroupPanel group={group} /> : <StockPanel stock={stock} />;
+
+const CutPlanScreen = () => {
+  const settings = useSettings();
+  const {scopeLabel, isPlanned, sheet, tabs, chooseMaterial, items} =
+    useCutPlan();
+  const subtitle = joinParts([
+    scopeLabel,
+    sheet.label,
+    describeSheet(sheet, settings),
+  ]);
+
+  return (
+    <ListScreen
+      header={<ScreenHeader title="Cut plan" subtitle={subtitle} />}
+      beforeItems={
+        <>
+          <ChoiceGroup
+            label="Material"
+            role="tab"
+            options={tabs}
+            value={sheet.material}
+            onChange={chooseMaterial}
+          />
+          {items.length === 0 && (
+            <EmptyMessage
+              icon={Scissors}
+              {...(isPlanned ? NO_PIECES_MESSAGE : PLANNING_MESSAGE)}
+            />
+          )}
+        </>
+      }
+      items={items}
+      getItemKey={getItemKey}
+      renderItem={renderItem}
+      initialItemCount={3}
+    />
+  );
+};
+
+export default CutPlanScreen;

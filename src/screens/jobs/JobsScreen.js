@@ -1,0 +1,82 @@
+import Layers from 'lucide-react-native/icons/layers';
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import {ActionButton} from '~components/Common';
+import ListScreen from '~containers/ListScreen';
+import useJobList from '~hooks/useJobList';
+import useProjects from '~hooks/useProjects';
+import useRecovery from '~hooks/useRecovery';
+import JobRow from './components/JobRow';
+import JobSearch from './components/JobSearch';
+import JobsHeader from './components/JobsHeader';
+import NoJobsMessage from './components/NoJobsMessage';
+import ProjectBar from './components/ProjectBar';
+import RecoveryNotice from './components/RecoveryNotice';
+
+const getRowKey = summary => summary.job.id;
+
+const renderRow = summary => <JobRow summary={summary} />;
+
+const JobsScreen = ({navigation}) => {
+  const {rows, hasJobs, limitNote, isSearchable, query, setQuery} =
+    useJobList();
+
+  const hasProjects = useProjects().projects.length > 0;
+  const {problem} = useRecovery();
+  const hasListHeader =
+    Boolean(problem) || hasProjects || isSearchable || !hasJobs;
+
+  const addJobButton = (
+    <ActionButton
+      label="Add job"
+      icon={Plus}
+      variant="accent"
+      disabled={limitNote !== null}
+      onPress={() => navigation.navigate('JobEditor')}
+    />
+  );
+
+  return (
+    <ListScreen
+      header={<JobsHeader />}
+      beforeItems={
+        hasListHeader && (
+          <>
+            {problem && <RecoveryNotice />}
+            {hasProjects && <ProjectBar />}
+            {isSearchable && (
+              <JobSearch
+                query={query}
+                matchCount={rows.length}
+                onChange={setQuery}
+              />
+            )}
+            {!hasJobs && <NoJobsMessage>{addJobButton}</NoJobsMessage>}
+          </>
+        )
+      }
+      items={rows}
+      getItemKey={getRowKey}
+      renderItem={renderRow}
+      initialItemCount={6}
+      footerNote={limitNote}
+      footerButtons={
+        <>
+          <ActionButton
+            label="Materials"
+            icon={Layers}
+            onPress={() => navigation.navigate('Materials')}
+          />
+          <ActionButton
+            label="Receipt"
+            icon={ReceiptText}
+            onPress={() => navigation.navigate('Receipt')}
+          />
+          {hasJobs && addJobButton}
+        </>
+      }
+    />
+  );
+};
+
+export default JobsScreen;

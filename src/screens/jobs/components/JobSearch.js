@@ -1,0 +1,34 @@
+/**
+ * JobSearch: the search field above the list.
+ *
+ * Props:
+ *   query, matchCount
+ *   onChange  (query) => void
+ */
+import X from 'lucide-react-native/icons/x';
+import {RoundButton, TextField} from '~components/Common';
+import {formatCount} from '~utils/text';
+
+const JobSearch = ({query, matchCount, onChange}) => (
+  <TextField
+    label="Search jobs"
+    hidesLabel
+    placeholder="Search room, note, project, size"
+    value={query}
+    hint={
+      query &&
+      `${formatCount(matchCount, 'job')} found. The totals are unchanged.`
+    }
+    accessory={
+      query !== '' && (
+        <RoundButton label="Clear" icon={X} onPress={() => onChange('')} />
+      )
+    }
+    autoCapitalize="none"
+    autoCorrect={false}
+    returnKeyType="search"
+    onChangeText={onChange}
+  />
+);
+
+export default JobSearch;
