@@ -93,3 +93,10 @@ export const createStoredWorksheet = async records => {
   storage.writeCount = 0;
   return storage;
 };
+
+/** Returns a matted job of the given frame size that has no geometry warning. */
+export const createSizedJob = (frameW, frameH, inputs = {}, unit = 'in') =>
+  createJob(
+    {frameW, frameH, artW: frameW, artH: frameH, quantity: 1, ...inputs},
+    unit,
+  );
