@@ -13,9 +13,13 @@ const STYLE_ALIASES = {
 const TRUE_WORDS = ['yes', 'y', 'true', '1', 'ja', 'wahr'];
 const FALSE_WORDS = ['no', 'n', 'false', '0', 'nein', 'falsch'];
 const CHECK_MARK = /^(x|✓|✔\ufe0f?|done)$/i;
-const PRICE_SUFFIX = / (each|ea\.?)$/i;
+const PRICE_SUFFIX = /\s(each|ea\.?)$/i;
 
-const getWordKey = text => text.toLowerCase().replace(/[\s_-]+/g, '');
+const getWordKey = text =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s_-]+|\.$/g, '');
 
 const STYLES = new Map(
   Object.entries(MOUNT_STYLE_LABELS).flatMap(([style, label]) =>
@@ -33,7 +37,7 @@ const toFlagInput = (field, text) => {
   if (field.defaultValue === false && CHECK_MARK.test(text)) {
     return true;
   }
-  return FLAGS.get(text.toLowerCase()) ?? text;
+  return FLAGS.get(getWordKey(text)) ?? text;
 };
 
 export const toFieldInput = (field, text) => {

@@ -2,27 +2,31 @@ import {JOB_FORM} from '~config/jobForm';
 import {decodeRecord} from '~config/records';
 import {groupBy} from '~utils/groupBy';
 
+const valuesKeyCache = new WeakMap();
+
 // Lengths compare by tick count, so 1 in equals 2.54 cm.
-const getValuesKey = job =>
-  JSON.stringify(
-    Object.values(decodeRecord(JOB_FORM, job)).map(
-      value => value?.ticks ?? value,
-    ),
-  );
+const getValuesKey = job => {
+  if (!valuesKeyCache.has(job)) {
+    const values = Object.values(decodeRecord(JOB_FORM, job));
+    const key = JSON.stringify(values.map(value => value?.ticks ?? value));
+    valuesKeyCache.set(job, key);
+  }
+  return valuesKeyCache.get(job);
+};
 
 /**
- * Returns the Set of `jobs` whose field values equal those of an existing job.
- * Each existing job matches once: of three equal rows, with one such job on
- * file, two are new.
+ * Returns the Set of `validRows` whose job has the field values of an existing
+ * job. Each existing job matches once: of three equal rows, with one such job
+ * stored, two are new.
  */
-export const findDuplicates = (jobs, existingJobs) => {
+export const findDuplicateRows = (validRows, existingJobs) => {
   const unmatchedJobs = groupBy(existingJobs, getValuesKey);
-  const duplicates = new Set();
-  for (const job of jobs) {
-    const match = unmatchedJobs.get(getValuesKey(job))?.pop();
+  const duplicateRows = new Set();
+  for (const row of validRows) {
+    const match = unmatchedJobs.get(getValuesKey(row.job))?.pop();
     if (match) {
-      duplicates.add(job);
+      duplicateRows.add(row);
     }
   }
-  return duplicates;
+  return duplicateRows;
 };

@@ -1,28 +1,36 @@
 /**
- * Finds the header row. A header has:
+ * Finds and checks the header row. A header has:
  *   rowNumber, cells  its row
  *   delimiter         the delimiter of the table
  *   columns           recognised columns: a definition, `index` and `headerText`
  *   ignoredColumns    the text of its other non-empty cells
  */
-import {SIZES, matchColumn} from './columns';
+import {SIZES, TABLE_FIELDS, matchColumn} from './columns';
 import {formatExcerpt} from './excerpt';
+import {
+  NO_HEADER_MESSAGE,
+  describeColumnConflict,
+  describeMissingColumns,
+  describeUnclosedQuote,
+} from './refusals';
 import {hasText, splitRows} from './splitRows';
 
 const MAX_HEADER_LINE_NUMBER = 100;
 const MAX_COLUMN_COUNT = 256;
-const MIN_COLUMN_COUNT = 2;
 
 export const SIZE_FIELDS = SIZES.flatMap(({width, height}) => [width, height]);
 
 export const findColumn = (columns, fieldName) =>
   columns.find(({fieldNames}) => fieldNames.includes(fieldName));
 
-/** Lists the fields that every job needs and no column of `header` fills. */
-export const listUnmappedFields = header =>
-  ['room', ...SIZE_FIELDS].filter(name => !findColumn(header.columns, name));
+/** Lists the fields that every job needs and none of `columns` fills. */
+const listUnmappedFields = columns =>
+  ['room', ...SIZE_FIELDS].filter(name => !findColumn(columns, name));
 
-const matchColumns = cells => {
+export const hasRequiredColumns = columns =>
+  listUnmappedFields(columns).length === 0;
+
+export const matchColumns = cells => {
   const columns = cells.slice(0, MAX_COLUMN_COUNT).flatMap((cell, index) => {
     const column = matchColumn(cell.trim());
     return column ? [{...column, index, headerText: formatExcerpt(cell)}] : [];
@@ -34,12 +42,7 @@ const matchColumns = cells => {
   );
 };
 
-/** Reads `row` as a header, or returns null if it names too few columns. */
-export const parseHeader = (row, delimiter) => {
-  const columns = matchColumns(row.cells);
-  if (columns.length < MIN_COLUMN_COUNT) {
-    return null;
-  }
+const createHeader = (row, delimiter, columns) => {
   const columnIndexes = new Set(columns.map(({index}) => index));
   const ignoredColumns = row.cells
     .filter((cell, index) => hasText(cell) && !columnIndexes.has(index))
@@ -48,22 +51,46 @@ export const parseHeader = (row, delimiter) => {
 };
 
 /**
- * Returns the first header that has every required column, with any of
- * `delimiters`. Otherwise returns the one with the most columns, or null.
+ * Returns `{header}` or `{error}`. The header is the first row that has every
+ * required column with one of `delimiters`, or else the row with the most.
  */
 export const findHeader = (text, delimiters) => {
   const firstLines = text.split('\n', MAX_HEADER_LINE_NUMBER).join('\n');
-  let bestHeader = null;
+  const unclosedQuoteRowNumbers = [];
+  let header = null;
   for (const delimiter of delimiters) {
-    for (const row of splitRows(firstLines, delimiter).rows) {
-      const header = parseHeader(row, delimiter);
-      if (header && listUnmappedFields(header).length === 0) {
-        return header;
+    const {rows, unclosedQuoteRowNumber} = splitRows(firstLines, delimiter);
+    unclosedQuoteRowNumbers.push(unclosedQuoteRowNumber);
+    for (const row of rows) {
+      const columns = matchColumns(row.cells);
+      if (hasRequiredColumns(columns)) {
+        return {header: createHeader(row, delimiter, columns)};
       }
-      if (header && header.columns.length > (bestHeader?.columns.length ?? 0)) {
-        bestHeader = header;
+      // One column name alone may be part of a title: "Project, Smith".
+      if (columns.length > (header?.columns.length ?? 1)) {
+        header = createHeader(row, delimiter, columns);
       }
     }
   }
-  return bestHeader;
+  if (header) {
+    return {header};
+  }
+  return unclosedQuoteRowNumbers.includes(null)
+    ? {error: NO_HEADER_MESSAGE}
+    : {error: describeUnclosedQuote(unclosedQuoteRowNumbers[0])};
+};
+
+/** Returns why the columns of `header` cannot be read, or null. */
+export const validateHeader = header => {
+  for (const name of Object.keys(TABLE_FIELDS)) {
+    const [first, second] = header.columns.filter(({fieldNames}) =>
+      fieldNames.includes(name),
+    );
+    if (second) {
+      return describeColumnConflict(name, first, second);
+    }
+  }
+  return hasRequiredColumns(header.columns)
+    ? null
+    : describeMissingColumns(listUnmappedFields(header.columns), header);
 };

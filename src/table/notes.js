@@ -66,7 +66,7 @@ const describeAssumptions = (header, validRows, {settings, defaultProject}) => [
   describeRows(
     validRows.filter(row => row.assumptions.hasInvalidMetadata),
     rowNumbers =>
-      `A Created or Updated date in ${rowNumbers} is not as Fourply writes it, so today is used.`,
+      `A Created or Updated date in ${rowNumbers} is not written like 2026-01-31, so today is used.`,
   ),
 ];
 

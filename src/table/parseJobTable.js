@@ -1,14 +1,12 @@
 /** Reads a pasted table of jobs. */
 /* global TextEncoder */
 import {TABLE_FIELDS} from './columns';
-import {findDuplicates} from './duplicates';
-import {findColumn, findHeader, listUnmappedFields} from './header';
+import {findDuplicateRows} from './duplicates';
+import {findColumn, findHeader, validateHeader} from './header';
 import {listNotes} from './notes';
-import {parseRow} from './parseRow';
+import {parseRows} from './parseRows';
 import {
-  NO_HEADER_MESSAGE,
   TOO_LARGE_MESSAGE,
-  describeColumnConflict,
   describeMissingColumns,
   describeTooManyJobs,
 } from './refusals';
@@ -31,21 +29,6 @@ const isTooLarge = text =>
   text.length > MAX_BYTE_COUNT ||
   new TextEncoder().encode(text).length > MAX_BYTE_COUNT;
 
-const findHeaderError = header => {
-  for (const name of Object.keys(TABLE_FIELDS)) {
-    const [first, second] = header.columns.filter(({fieldNames}) =>
-      fieldNames.includes(name),
-    );
-    if (second) {
-      return describeColumnConflict(name, first, second);
-    }
-  }
-  const unmappedFields = listUnmappedFields(header);
-  return unmappedFields.length > 0
-    ? describeMissingColumns(unmappedFields, header)
-    : null;
-};
-
 /** True if the table has no border column and every row needs one. */
 const needsBorderColumn = (header, rows) =>
   !findColumn(header.columns, 'border') &&
@@ -56,7 +39,7 @@ const needsBorderColumn = (header, rows) =>
 
 /** Returns `{rows, notes}` or `{error}`. */
 const readJobs = (text, header, options) => {
-  const headerError = findHeaderError(header);
+  const headerError = validateHeader(header);
   if (headerError) {
     return {error: headerError};
   }
@@ -64,27 +47,24 @@ const readJobs = (text, header, options) => {
   if (body.error) {
     return body;
   }
-  const rows = body.jobRows.map(row => parseRow(row, header, options));
+  const rows = parseRows(body.jobRows, header, options);
   if (needsBorderColumn(header, rows)) {
     return {error: describeMissingColumns(['border'], header)};
   }
   const validRows = rows.filter(({job}) => job !== null);
-  const duplicates = findDuplicates(
-    validRows.map(({job}) => job),
-    options.existingJobs,
-  );
-  const newJobCount = validRows.length - duplicates.size;
+  const duplicateRows = findDuplicateRows(validRows, options.existingJobs);
+  const newJobCount = validRows.length - duplicateRows.size;
   if (newJobCount > options.capacity) {
     return {error: describeTooManyJobs(newJobCount, options.capacity)};
   }
   return {
     notes: listNotes(header, body, validRows, options),
-    rows: rows.map(({rowNumber, label, job, errors}) => ({
-      rowNumber,
-      label,
-      job,
-      errors,
-      isDuplicate: duplicates.has(job),
+    rows: rows.map(row => ({
+      rowNumber: row.rowNumber,
+      label: row.label,
+      job: row.job,
+      errors: row.errors,
+      isDuplicate: duplicateRows.has(row),
     })),
   };
 };
@@ -105,6 +85,7 @@ const readJobs = (text, header, options) => {
  *
  * `job` is a stored record, with `id`, `createdAt` and `updatedAt` only where
  * the table has valid ones. It is null if `errors` has any `{column, message}`.
+ * Calls may return the same `job` and `errors` objects: do not mutate them.
  */
 export const parseJobTable = (pastedText, options) => {
   if (isTooLarge(pastedText)) {
@@ -114,9 +95,9 @@ export const parseJobTable = (pastedText, options) => {
   if (!hasText(text)) {
     return createResult({});
   }
-  const header = findHeader(text, delimiters);
-  if (!header) {
-    return createResult({error: NO_HEADER_MESSAGE});
+  const {header, error} = findHeader(text, delimiters);
+  if (error) {
+    return createResult({error});
   }
   return createResult({
     columns: header.columns.map(({label}) => label),

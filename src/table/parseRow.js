@@ -94,16 +94,14 @@ const readLabel = (cells, columns) =>
   );
 
 /**
- * Returns `{rowNumber, label, job, errors}`. A valid row also has
+ * Returns `{label, job, errors}`. A valid row also has
  * `assumptions`: `{prefilledFields, usesDefaultUnit, hasInvalidMetadata}`.
  */
-export const parseRow = ({rowNumber, cells}, header, options) => {
-  const {settings, defaultProject} = options;
+export const parseRow = (cells, header, {settings, defaultProject}) => {
   const label = readLabel(cells, header.columns);
   if (hasExcessCells(cells, header)) {
     const message = describeExcessCells(cells, header);
     return {
-      rowNumber,
       label,
       job: null,
       errors: [{column: 'Whole row', message}],
@@ -116,23 +114,23 @@ export const parseRow = ({rowNumber, cells}, header, options) => {
   const presets = Object.fromEntries(
     prefilledFields.map(name => [name, NEW_JOB_VALUES[name]]),
   );
-  const draft = parseDraft(JOB_FORM, {inputs, presets}, settings);
-  const errors = listErrors({...draft.errors, ...cellErrors}, header.columns);
+  const parsed = parseDraft(JOB_FORM, {inputs, presets}, settings);
+  const errors = listErrors({...parsed.errors, ...cellErrors}, header.columns);
   if (errors.length > 0) {
-    return {rowNumber, label, job: null, errors};
+    return {label, job: null, errors};
   }
 
+  const record = encodeRecord(JOB_FORM, parsed.values, settings.unit);
   const {metadata, hasInvalidMetadata} = readMetadata(inputs);
   const usesDefaultUnit = LENGTH_FIELDS.some(
     name =>
       inputs[name] &&
-      draft.values[name]?.ticks > 0 &&
+      parsed.values[name]?.ticks > 0 &&
       !getUnitSuffix(inputs[name]),
   );
   return {
-    rowNumber,
     label,
-    job: {...metadata, ...encodeRecord(JOB_FORM, draft.values, settings.unit)},
+    job: Object.assign(record, metadata),
     errors,
     assumptions: {prefilledFields, usesDefaultUnit, hasInvalidMetadata},
   };

@@ -45,6 +45,10 @@ export const describeSecondHeader = rowNumber =>
   `Row ${rowNumber} is a second header with different columns. ` +
   'Paste one table at a time.';
 
+export const describeUnitRow = rowNumber =>
+  `Row ${rowNumber} lists units. Remove it and put them in the column names, ` +
+  'like Frame (cm).';
+
 export const describeTooManyRows = rowCount =>
   `This table has ${groupThousands(rowCount)} rows, and Fourply holds at most ` +
   `${MAX_JOB_COUNT} jobs. Paste fewer rows.`;

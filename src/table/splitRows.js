@@ -46,10 +46,14 @@ export const splitRows = (text, delimiter) => {
     delimiter,
     newline: '\n',
   });
+  const rows = [];
+  data.forEach((cells, index) => {
+    if (cells.some(hasText)) {
+      rows.push({rowNumber: index + 1, cells});
+    }
+  });
   return {
-    rows: data
-      .map((cells, index) => ({rowNumber: index + 1, cells}))
-      .filter(({cells}) => cells.some(hasText)),
+    rows,
     unclosedQuoteRowNumber: errors.length > 0 ? errors[0].row + 1 : null,
   };
 };

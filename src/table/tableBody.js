@@ -1,28 +1,39 @@
 /** Sorts the rows around a header into titles, repeated headers and job rows. */
 import {MAX_JOB_COUNT} from '~config/limits';
-import {SIZE_FIELDS, findColumn, parseHeader} from './header';
+import {
+  SIZE_FIELDS,
+  findColumn,
+  hasRequiredColumns,
+  matchColumns,
+} from './header';
+import {isUnitName} from './lengthCells';
 import {
   describeSecondHeader,
   describeTooManyRows,
   describeUnclosedQuote,
+  describeUnitRow,
 } from './refusals';
 import {splitRows} from './splitRows';
 
 // Above MAX_JOB_COUNT, because invalid rows and duplicates use no capacity.
 const MAX_ROW_COUNT = 2 * MAX_JOB_COUNT;
 
-const hasSizes = (cells, {columns}) =>
-  SIZE_FIELDS.every(name =>
-    /\d/.test(cells[findColumn(columns, name).index] ?? ''),
-  );
+const listSizeCells = (cells, {columns}) =>
+  SIZE_FIELDS.map(name => cells[findColumn(columns, name).index] ?? '');
+
+const hasDigit = cell => /\d/.test(cell);
+
+const hasSizes = (cells, header) =>
+  listSizeCells(cells, header).every(hasDigit);
 
 /**
  * Detects an opening quote that an inch mark in a later row closes. That is
  * valid CSV, so the only sign is a multi-line cell whose first line completes
- * its own row and whose later lines include a job.
+ * a job and whose later lines include another.
  */
-const containsMergedRows = ({cells}, header) =>
-  cells.some((cell, index) => {
+const containsMergedRows = ({cells}, header) => {
+  const columnCells = cells.slice(0, header.cells.length);
+  return columnCells.some((cell, index) => {
     if (!cell.includes('\n')) {
       return false;
     }
@@ -31,15 +42,24 @@ const containsMergedRows = ({cells}, header) =>
       .join(header.delimiter)
       .split('\n')
       .map(line => line.split(header.delimiter));
+    const firstRow = [...cells.slice(0, index), ...firstLine];
     return (
-      index + firstLine.length >= Math.min(cells.length, header.cells.length) &&
+      firstRow.length >= columnCells.length &&
+      hasSizes(firstRow, header) &&
       laterLines.some(line => line.length >= index && hasSizes(line, header))
     );
   });
+};
 
-const getLayoutKey = ({columns}) =>
+/** Skipping a row of units would misread every length under it. */
+const isUnitRow = ({cells}, header) =>
+  listSizeCells(cells, header).some(cell =>
+    isUnitName(cell.replace(/[()[\]\s]/g, '')),
+  );
+
+const getLayoutKey = ({cells}) =>
   JSON.stringify(
-    columns.map(({index, fieldNames, unitName}) => [
+    matchColumns(cells).map(({index, fieldNames, unitName}) => [
       index,
       fieldNames,
       unitName,
@@ -57,22 +77,28 @@ export const readTableBody = (text, header) => {
   if (bodyRows.length > MAX_ROW_COUNT) {
     return {error: describeTooManyRows(bodyRows.length)};
   }
-  const repeatedHeaders = [];
-  const jobRows = [];
-  for (const row of bodyRows) {
-    if (containsMergedRows(row, header)) {
-      return {error: describeUnclosedQuote(row.rowNumber)};
-    }
-    const otherHeader = hasSizes(row.cells, header)
-      ? null
-      : parseHeader(row, header.delimiter);
-    if (!otherHeader) {
-      jobRows.push(row);
-    } else if (getLayoutKey(otherHeader) === getLayoutKey(header)) {
-      repeatedHeaders.push(row);
-    } else {
-      return {error: describeSecondHeader(row.rowNumber)};
-    }
+  const mergedRow = bodyRows.find(row => containsMergedRows(row, header));
+  if (mergedRow) {
+    return {error: describeUnclosedQuote(mergedRow.rowNumber)};
   }
+
+  const textRows = bodyRows.filter(
+    ({cells}) => !listSizeCells(cells, header).some(hasDigit),
+  );
+  const unitRow = textRows.find(row => isUnitRow(row, header));
+  if (unitRow) {
+    return {error: describeUnitRow(unitRow.rowNumber)};
+  }
+  const repeatedHeaders = textRows.filter(({cells}) =>
+    hasRequiredColumns(matchColumns(cells)),
+  );
+  const layoutKey = getLayoutKey(header);
+  const otherHeader = repeatedHeaders.find(
+    row => getLayoutKey(row) !== layoutKey,
+  );
+  if (otherHeader) {
+    return {error: describeSecondHeader(otherHeader.rowNumber)};
+  }
+  const jobRows = bodyRows.filter(row => !repeatedHeaders.includes(row));
   return {titleRows, repeatedHeaders, jobRows};
 };

@@ -12,9 +12,13 @@ const WORD = /[a-zä]+/gi;
 // Words that can be part of a date, time, duration or number in English or German.
 const VALUE_WORDS = new Set(
   [
-    'jan january januar feb february februar mar march mär mrz märz apr april',
+    'jan january januar jän jänner feb february februar',
+    'mar march mär mrz märz apr april',
     'may mai jun june juni jul july juli aug august sep sept september',
     'oct october okt oktober nov november dec december dez dezember',
+    'mon monday tue tuesday wed wednesday thu thursday fri friday',
+    'sat saturday sun sunday mo montag di dienstag mi mittwoch',
+    'do donnerstag fr freitag sa samstag so sonntag',
     'a am p pm t w d h m s ms e usd eur gbp chf',
   ].flatMap(line => line.split(' ')),
 );
