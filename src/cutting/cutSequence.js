@@ -5,11 +5,10 @@
 
 import {getLength} from './layout';
 import {getNetArea} from './problem';
-import {chooseStrips} from './slicing';
+import {chooseStrips, OFFCUT_SEARCH_DEPTH} from './slicing';
 import {shouldYield} from './workMeter';
 
-const OFFCUT_SEARCH_DEPTH = 4;
-const WORK_PER_CUT = 25;
+const WORK_PER_CUT = 30;
 
 function splitPart({x, y, w, h}, isRow, offset) {
   return isRow

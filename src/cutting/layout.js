@@ -1,8 +1,9 @@
 /**
  * A layout is an immutable slicing tree without coordinates. A leaf is one
  * piece. A row holds its children side by side, a column one above the other,
- * and rows and columns alternate. `w` and `h` are the tight bounding box; where
- * the unused material goes is decided when the cuts are listed.
+ * both by decreasing breadth, and rows and columns alternate. `w` and `h` are
+ * the tight bounding box; where the unused material goes is decided when the
+ * cuts are listed. Null is the empty layout.
  */
 
 export const createLeaf = (sizeIndex, w, h) => ({
@@ -21,35 +22,80 @@ export const getLength = (rectangle, isRow) =>
 export const getBreadth = (rectangle, isRow) =>
   isRow ? rectangle.h : rectangle.w;
 
-/** Joins `layouts` into a row or column. Null stands for an empty layout. */
+/** Merges `additions` into `children` in place. Both are sorted by breadth. */
+function mergeChildren(children, additions, isRow) {
+  let childIndex = children.length - 1;
+  for (let index = 0; index < additions.length; index++) {
+    children.push(additions[index]);
+  }
+  for (let index = additions.length - 1; index >= 0; index--) {
+    const addition = additions[index];
+    while (
+      childIndex >= 0 &&
+      getBreadth(children[childIndex], isRow) < getBreadth(addition, isRow)
+    ) {
+      children[childIndex + index + 1] = children[childIndex];
+      childIndex--;
+    }
+    children[childIndex + index + 1] = addition;
+  }
+}
+
+/** Joins `layouts` into one row or column. */
 export function joinLayouts(isRow, layouts) {
   const children = [];
   let w = 0;
   let h = 0;
-  let lastLayout = null;
-  let layoutCount = 0;
   for (let index = 0; index < layouts.length; index++) {
     const layout = layouts[index];
-    if (layout === null) {
-      continue;
+    if (layout !== null) {
+      const isParallel = layout.children !== null && layout.isRow === isRow;
+      mergeChildren(children, isParallel ? layout.children : [layout], isRow);
+      w += layout.w;
+      h += layout.h;
     }
-    if (layout.children !== null && layout.isRow === isRow) {
-      for (let position = 0; position < layout.children.length; position++) {
-        children.push(layout.children[position]);
-      }
-    } else {
-      children.push(layout);
-    }
-    w = isRow ? w + layout.w : Math.max(w, layout.w);
-    h = isRow ? Math.max(h, layout.h) : h + layout.h;
-    lastLayout = layout;
-    layoutCount++;
   }
-  return layoutCount > 1 ? {w, h, isRow, children, sizeIndex: -1} : lastLayout;
+  if (children.length < 2) {
+    return children.length === 0 ? null : children[0];
+  }
+  return {
+    w: isRow ? w : children[0].w,
+    h: isRow ? children[0].h : h,
+    isRow,
+    children,
+    sizeIndex: -1,
+  };
 }
 
-/** Returns `rowCount` rows of `columnCount` copies of `leaf`. */
-export function createGrid(leaf, columnCount, rowCount) {
-  const row = joinLayouts(true, new Array(columnCount).fill(leaf));
-  return joinLayouts(false, new Array(rowCount).fill(row));
+/** Returns `stripCount` rows or columns of `copyCount` copies of `leaf`. */
+export function createGrid(leaf, isRow, copyCount, stripCount) {
+  const strip = joinLayouts(isRow, new Array(copyCount).fill(leaf));
+  return joinLayouts(!isRow, new Array(stripCount).fill(strip));
+}
+
+/** Appends the size index of each piece to `sizeIndices`. Recursive. */
+export function collectSizeIndices({children, sizeIndex}, sizeIndices) {
+  if (children === null) {
+    sizeIndices.push(sizeIndex);
+    return;
+  }
+  for (let index = 0; index < children.length; index++) {
+    collectSizeIndices(children[index], sizeIndices);
+  }
+}
+
+/** Keeps the pieces that `demand` allows and deducts them from it. Recursive. */
+export function removeSurplusPieces(layout, demand) {
+  if (layout.children === null) {
+    if (demand[layout.sizeIndex] === 0) {
+      return null;
+    }
+    demand[layout.sizeIndex]--;
+    return layout;
+  }
+  const children = [];
+  for (const child of layout.children) {
+    children.push(removeSurplusPieces(child, demand));
+  }
+  return joinLayouts(layout.isRow, children);
 }

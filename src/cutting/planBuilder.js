@@ -4,11 +4,11 @@
  * request's pieces of its size.
  */
 
-import {countSheets} from './solution';
+import {countSheets, sortByArea} from './solution';
 import {shouldYield} from './workMeter';
 
 const WORK_PER_RECTANGLE = 12;
-const WORK_PER_SORTED_PATTERN = 30;
+const WORK_PER_PATTERN = 100;
 
 function convertRectangle({x, y, w, h}, {unit, trim, kerf}) {
   return {
@@ -40,10 +40,8 @@ function* mapIncrementally(items, convertItem, meter) {
 }
 
 /** Sorts by decreasing used area, then moves the largest offcut to the end. */
-function sortEntries(entries) {
-  const sorted = entries
-    .slice()
-    .sort((a, b) => b.pattern.area - a.pattern.area || b.count - a.count);
+function sortEntries(entries, meter) {
+  const sorted = sortByArea(entries, meter).reverse();
   const areas = sorted.map(entry => entry.sequence.offcutArea);
   const largestArea = areas.reduce((a, b) => Math.max(a, b), 0);
   const lastEntries = sorted.splice(areas.lastIndexOf(largestArea), 1);
@@ -110,6 +108,7 @@ function* convertEntry(entry, queues, {problem, meter}) {
     }
     patterns.push({count, placements, cuts, offcuts});
     remainingCount -= count;
+    meter.work += WORK_PER_PATTERN;
   }
   return patterns;
 }
@@ -119,8 +118,7 @@ export function* buildPlan(entries, lowerBound, context) {
   const {problem, meter} = context;
   const queues = problem.sizes.map(createQueue);
   const patterns = [];
-  meter.work += entries.length * WORK_PER_SORTED_PATTERN;
-  for (const entry of sortEntries(entries)) {
+  for (const entry of sortEntries(entries, meter)) {
     patterns.push(...(yield* convertEntry(entry, queues, context)));
   }
   return {

@@ -9,12 +9,14 @@
 
 import {shouldYield} from './workMeter';
 
+// Sums of a few lengths up to this one are exact in floating point.
+const MAX_SHEET_LENGTH = 1e15;
 const WORK_PER_PIECE = 40;
 
-function assertInteger(name, value, minimum) {
-  if (!Number.isSafeInteger(value) || value < minimum) {
+function assertInteger(name, value, min, max = Number.MAX_SAFE_INTEGER) {
+  if (!Number.isInteger(value) || value < min || value > max) {
     throw new RangeError(
-      `${name} must be a safe integer >= ${minimum}, received ${value}`,
+      `${name} must be an integer from ${min} to ${max}, received ${value}`,
     );
   }
 }
@@ -26,12 +28,22 @@ function getGreatestCommonDivisor(first, second) {
 }
 
 /** Returns whether `size` fits a w by h rectangle in either orientation. */
-export const canFit = (size, w, h) =>
+const canFit = (size, w, h) =>
   (size.w <= w && size.h <= h) || (size.h <= w && size.w <= h);
 
 /** Returns the area of a w by h rectangle without its added kerf. */
 export const getNetArea = (w, h, kerf) =>
   w > kerf && h > kerf ? (w - kerf) * (h - kerf) : 0;
+
+/**
+ * Returns the sheet less a strip of at least `offcutArea`, taken from its width
+ * when `isRow` and from its height otherwise.
+ */
+export function shortenSheet({w, h, kerf}, isRow, offcutArea) {
+  return isRow
+    ? {w: w - kerf - Math.ceil(offcutArea / (h - kerf)), h}
+    : {w, h: h - kerf - Math.ceil(offcutArea / (w - kerf))};
+}
 
 function* groupPiecesBySize(pieces, usableWidth, usableHeight, meter) {
   const groupsByKey = new Map();
@@ -67,9 +79,9 @@ function* groupPiecesBySize(pieces, usableWidth, usableHeight, meter) {
  * size. `unit` converts lengths back, and `trim` stays in the request's unit.
  */
 export function* createProblem({sheet, pieces, kerf = 0, trim = 0}, meter) {
-  assertInteger('sheet.w', sheet.w, 1);
-  assertInteger('sheet.h', sheet.h, 1);
-  assertInteger('kerf', kerf, 0);
+  assertInteger('sheet.w', sheet.w, 1, MAX_SHEET_LENGTH);
+  assertInteger('sheet.h', sheet.h, 1, MAX_SHEET_LENGTH);
+  assertInteger('kerf', kerf, 0, MAX_SHEET_LENGTH);
   assertInteger('trim', trim, 0);
   const usableWidth = Math.max(0, sheet.w - 2 * trim);
   const usableHeight = Math.max(0, sheet.h - 2 * trim);
@@ -94,6 +106,9 @@ export function* createProblem({sheet, pieces, kerf = 0, trim = 0}, meter) {
   });
   sizes.sort((a, b) => b.area - a.area || b.h - a.h || b.w - a.w);
   meter.work += sizes.length * WORK_PER_PIECE;
+  if (shouldYield(meter)) {
+    yield;
+  }
 
   return {
     w: (usableWidth + kerf) / unit,

@@ -10,23 +10,18 @@
 import {getBreadth, getLength, joinLayouts} from './layout';
 import {getNetArea} from './problem';
 
-const WORK_PER_CHILD = 12;
-
-function sortByBreadth({children, isRow}) {
-  return children
-    .slice()
-    .sort(isRow ? (a, b) => b.h - a.h : (a, b) => b.w - a.w);
-}
+export const OFFCUT_SEARCH_DEPTH = 4;
+const WORK_PER_CHILD = 15;
 
 /**
  * Returns the largest offcut of `layout` in a w by h part, looking `depth`
- * levels into its children. Of the sorted `children`, those from `start` up to
+ * levels into its children. Of `children`, those from `start` up to
  * `end` share the last strip with the offcut.
  */
 function findLargestOffcut(layout, w, h, depth, context) {
   const {kerf} = context.problem;
   const {isRow} = layout;
-  const children = layout.children === null ? [layout] : sortByBreadth(layout);
+  const children = layout.children ?? [layout];
   const breadth = isRow ? h : w;
   let remainingLength = isRow ? w : h;
   const slack = remainingLength - getLength(layout, isRow);
@@ -104,10 +99,18 @@ export function chooseStrips(layout, part, depth, context) {
   if (end - start === children.length) {
     return {isRow: !isRow, strips: [layout, null]};
   }
-  const lastStrip = joinLayouts(isRow, children.splice(start, end - start));
-  const strips = groupByBreadth(children, isRow, getBreadth(part, isRow));
+  const lastStrip = joinLayouts(isRow, children.slice(start, end));
+  const others = children.slice(0, start).concat(children.slice(end));
+  const strips = groupByBreadth(others, isRow, getBreadth(part, isRow));
   if (lastStrip !== null || getLength(layout, isRow) < getLength(part, isRow)) {
     strips.push(lastStrip);
   }
   return {isRow, strips};
+}
+
+/** Returns the net area of the largest offcut that `layout` leaves of a sheet. */
+export function getOffcutArea(layout, context) {
+  const {w, h} = context.problem;
+  const {area} = findLargestOffcut(layout, w, h, OFFCUT_SEARCH_DEPTH, context);
+  return Math.max(0, area);
 }
