@@ -3,6 +3,7 @@ import {sumBorders} from '~estimate/geometry';
 import {fitBorders, fitFrame, splitVerticalBorders} from '~estimate/matFitting';
 import {halveLength} from '~utils/length';
 import {getExactLength} from '~utils/recordLengths';
+import {containsSize} from '~utils/size';
 import {joinWithAnd} from '~utils/text';
 import {
   JOB_EDITOR_FORM,
@@ -63,7 +64,7 @@ export const suggestBorders = (draft, settings) => {
 
 /**
  * Returns `{options}` for the draft's artwork and borders, or `{error}`. Each
- * option is `{frame, borders, name?}`: the exact size, then standard frames.
+ * option is `{frame, borders, isExact?, isStandard, name?}`, the exact one first.
  */
 export const suggestFrames = (draft, settings) => {
   const input = readFittingInput(
@@ -75,16 +76,24 @@ export const suggestFrames = (draft, settings) => {
   if (exact.error) {
     return exact;
   }
-  const standardOptions = findNearestFrames(exact.frame, settings.unit)
+  const isExactSize = ({size}) => containsSize(exact.frame, size);
+  const standardFrames = findNearestFrames(exact.frame, settings.unit);
+  const exactOption = {
+    frame: exact.frame,
+    borders: input.borders,
+    isExact: true,
+    isStandard: standardFrames.some(isExactSize),
+  };
+  const largerOptions = standardFrames
+    .filter(option => !isExactSize(option))
     .map(({name, size: frame}) => ({
       name,
       frame,
       borders: fitBorders({...input, frame}).borders,
+      isStandard: true,
     }))
     .filter(({borders}) => borders);
-  return {
-    options: [{frame: exact.frame, borders: input.borders}, ...standardOptions],
-  };
+  return {options: [exactOption, ...largerOptions]};
 };
 
 const swapSizeFields = entries => ({

@@ -77,6 +77,9 @@ export const createRecordParser = (form, metadataSchemas) => {
     ),
   });
 
+  // The app never stores an invalid value, even in a field that is not in use.
+  const strictForm = {...form, getInactiveValues: undefined};
+
   return stored => {
     const {success, output: record} = v.safeParse(recordSchema, stored);
     if (!success) {
@@ -87,7 +90,7 @@ export const createRecordParser = (form, metadataSchemas) => {
       const value = readValue(form, record, name);
       return {value: kind === 'length' ? (value ?? defaultValue) : value};
     };
-    const {values, isValid} = validateFields(form, readField, record);
+    const {values, isValid} = validateFields(strictForm, readField, record);
     return isValid
       ? encodeLengths(record, lengthFields, name => values[name], record.unit)
       : null;

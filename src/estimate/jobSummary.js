@@ -19,7 +19,8 @@ export const createEstimateContext = (materials, settings) => ({
 const createLayer = (material, color = '') => ({
   material,
   color: toSingleLine(color),
-  stockKey: `${material}:${getNameKey(color)}`,
+  // "Off white" and "offwhite" are one stock.
+  stockKey: `${material}:${getNameKey(color).replaceAll(' ', '')}`,
 });
 
 const BACKING_LAYER = createLayer('backing');

@@ -12,7 +12,8 @@ const normalizeSearchText = text =>
     .replace(COMBINING_MARK, '')
     .replace(/’/g, "'")
     .replace(/(\d),(?=\d)/g, '$1.')
-    .replace(/(\d)["”]? ?[x×*] ?(?=\d|$)/g, '$1×');
+    .replace(/["”]/g, '')
+    .replace(/(\d) ?[x×*] ?(?=\d|$)/g, '$1×');
 
 const swapSides = sizeText => sizeText.split(/ ?× ?/).reverse().join('×');
 

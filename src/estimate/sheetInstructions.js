@@ -9,6 +9,9 @@ const MIN_OFFCUT_SIDE = createLength(4, 'in');
 
 const DIRECTION_WORDS = {horizontal: 'across', vertical: 'down'};
 
+export const CUT_LEGEND =
+  'Parts are width×height. Cuts across are measured from the top, cuts down from the left.';
+
 /** Returns A to Z, then AA, AB and so on. */
 const getKeyLetters = index =>
   (index < 26 ? '' : getKeyLetters(Math.floor(index / 26) - 1)) +
@@ -89,21 +92,24 @@ const groupRepeatedCuts = (cuts, kerf) => {
 
 /**
  * Returns a function from plan ticks to a length. The plan carries no unit, so
- * it prints in full only if no converted length can have contributed to it.
+ * the unit, which decides the printed precision, is inferred from its inputs.
  */
 const createLengthReader = ({stock, sizes, firstCopyIndexes}) => {
   const {size, kerf, trim} = stock.sheet;
+  const unitsByTicks = new Map();
   const pieceSizes = Array.from(firstCopyIndexes.keys(), i => sizes[i].size);
-  const isMetric = [size, ...pieceSizes]
-    .flatMap(({w, h}) => [w, h])
-    .concat(kerf, trim)
-    .every(({ticks, unit}) => ticks === 0 || unit === 'cm');
-  return ticks => {
-    if (isMetric) {
-      return {ticks, unit: 'cm'};
+  for (const {w, h} of [{w: kerf, h: trim}, size, ...pieceSizes]) {
+    unitsByTicks.set(w.ticks, w.unit).set(h.ticks, h.unit);
+  }
+  unitsByTicks.delete(0);
+  const [firstUnit, secondUnit] = new Set(unitsByTicks.values());
+  const inferUnit = ticks => {
+    if (!secondUnit) {
+      return firstUnit;
     }
-    return {ticks, unit: isFiniteDecimal(ticks, 'in') ? 'in' : null};
+    return isFiniteDecimal(ticks, 'in') ? 'in' : null;
   };
+  return ticks => ({ticks, unit: unitsByTicks.get(ticks) ?? inferUnit(ticks)});
 };
 
 /**

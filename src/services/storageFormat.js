@@ -2,9 +2,17 @@
 import {createMigrate} from 'redux-persist';
 import {parseStoredJob} from '~config/jobForm';
 import {MAX_JOB_COUNT} from '~config/limits';
-import {DEFAULT_MATERIALS, parseStoredMaterials} from '~config/materialsForm';
-import {DEFAULT_SETTINGS, parseStoredSettings} from '~config/settingsForm';
-import {convertRecord} from '~utils/recordLengths';
+import {
+  DEFAULT_MATERIALS,
+  MATERIALS_FORM,
+  parseStoredMaterials,
+} from '~config/materialsForm';
+import {updateRecord} from '~config/records';
+import {
+  DEFAULT_SETTINGS,
+  SETTINGS_FORM,
+  parseStoredSettings,
+} from '~config/settingsForm';
 
 export const FORMAT_VERSION = 1;
 
@@ -41,8 +49,10 @@ const parseRecords = state => {
   return {
     worksheet: {
       jobs,
-      materials: materials ?? DEFAULT_MATERIALS,
-      settings: settings ?? convertRecord(DEFAULT_SETTINGS, ['overlap'], unit),
+      materials:
+        materials ?? updateRecord(MATERIALS_FORM, DEFAULT_MATERIALS, {}, unit),
+      settings:
+        settings ?? updateRecord(SETTINGS_FORM, DEFAULT_SETTINGS, {}, unit),
     },
     problem: isComplete ? null : 'partial',
   };

@@ -5,7 +5,7 @@
 import Papa from 'papaparse';
 import {JOB_FORM} from '~config/jobForm';
 import {decodeRecord} from '~config/records';
-import {formatLength} from '~utils/formatLength';
+import {formatExactTicks} from '~utils/formatLength';
 import {METADATA_FIELDS} from './metadata';
 import {escapeText} from './textEscape';
 
@@ -19,7 +19,7 @@ const formatValue = (field, value, {inchFormat}) => {
   }
   switch (field.kind) {
     case 'length':
-      return `${formatLength(value, {unit: value.unit, inchFormat})} ${value.unit}`;
+      return `${formatExactTicks(value.ticks, {unit: value.unit, inchFormat})} ${value.unit}`;
     case 'price':
       return `${field.formatInput(value)} each`;
     case 'choice':

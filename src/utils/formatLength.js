@@ -3,6 +3,7 @@ import {TICKS_PER_UNIT, isFiniteDecimal, roundToHundredths} from './length';
 import {divideRounded, formatScaledInteger, trimDecimalZeros} from './numbers';
 
 const TICKS_PER_64TH_INCH = TICKS_PER_UNIT.in / 64;
+const MAX_DENOMINATOR = 128;
 
 const computeGcd = (a, b) => (b === 0 ? a : computeGcd(b, a % b));
 
@@ -18,27 +19,39 @@ const formatMixedFraction = (ticks, unit) => {
   return whole === 0 ? fraction : `${whole} ${fraction}`;
 };
 
+const isShownAsFraction = (ticks, {unit, inchFormat}) =>
+  unit === 'in' &&
+  inchFormat === 'fraction' &&
+  ticks % TICKS_PER_64TH_INCH === 0;
+
+/** Prints non-negative `ticks` in `format.unit`, as text that parses back exactly. */
+export const formatExactTicks = (ticks, format) =>
+  isFiniteDecimal(ticks, format.unit) && !isShownAsFraction(ticks, format)
+    ? trimDecimalZeros((ticks / TICKS_PER_UNIT[format.unit]).toFixed(8))
+    : formatMixedFraction(ticks, format.unit);
+
+const hasShortExactForm = ({ticks, unit}) =>
+  isFiniteDecimal(ticks, unit) ||
+  TICKS_PER_UNIT[unit] / computeGcd(TICKS_PER_UNIT[unit], ticks) <=
+    MAX_DENOMINATOR;
+
 /**
  * Prints a length without its unit: in full if it was typed in `format.unit`,
  * otherwise to 0.01.
  */
 export const formatLength = (length, format) => {
   const {ticks} = length;
-  const {unit, inchFormat} = format;
   if (ticks < 0) {
     return `-${formatLength({...length, ticks: -ticks}, format)}`;
   }
-  const prefersFraction = unit === 'in' && inchFormat === 'fraction';
-  if (prefersFraction && ticks % TICKS_PER_64TH_INCH === 0) {
-    return formatMixedFraction(ticks, unit);
+  if (
+    (length.unit === format.unit && hasShortExactForm(length)) ||
+    isShownAsFraction(ticks, format)
+  ) {
+    return formatExactTicks(ticks, format);
   }
-  if (length.unit !== unit) {
-    const rounded = roundToHundredths(ticks, unit);
-    return rounded === 0 && ticks > 0 ? '<0.01' : String(rounded);
-  }
-  return isFiniteDecimal(ticks, unit)
-    ? trimDecimalZeros((ticks / TICKS_PER_UNIT[unit]).toFixed(8))
-    : formatMixedFraction(ticks, unit);
+  const rounded = roundToHundredths(ticks, format.unit);
+  return rounded === 0 && ticks > 0 ? '<0.01' : String(rounded);
 };
 
 /** Prints "16×20", or "7 1/2 × 9 1/2" when a side has a fraction. */

@@ -11,7 +11,7 @@ const ZERO_WIDTH_CHARACTER = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
 export const normalizeNumberText = text =>
   text
     .replace(ZERO_WIDTH_CHARACTER, '')
-    .replace(VULGAR_FRACTION, fraction => ` ${fraction.normalize('NFKD')}`)
+    .replace(VULGAR_FRACTION, fraction => ` ${fraction.normalize('NFKD')} `)
     .replace(FULL_WIDTH_ASCII, character => character.normalize('NFKD'))
     .replace(ARABIC_INDIC_DIGIT, digit => String(digit.charCodeAt(0) % 16))
     .replace(/\u066b/g, '.')

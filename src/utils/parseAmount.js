@@ -38,7 +38,10 @@ const stripCurrency = (text, currency) => {
     .map(symbol => symbol.toLowerCase());
   const lowerCaseText = text.toLowerCase();
   for (const symbol of symbols) {
-    if (lowerCaseText.startsWith(symbol)) {
+    // The point in "Rs.50" may end the symbol or start the number.
+    const isAmbiguous =
+      /[a-z]$/.test(symbol) && lowerCaseText[symbol.length] === '.';
+    if (lowerCaseText.startsWith(symbol) && !isAmbiguous) {
       return lowerCaseText.slice(symbol.length).trim();
     }
     if (lowerCaseText.endsWith(symbol)) {

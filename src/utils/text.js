@@ -18,9 +18,9 @@ export const truncateText = (text, maxLength) => {
 export const toSingleLine = text =>
   text.replace(/[\t\n\v\f\r\u0085\u2028\u2029]+/g, ' ');
 
-/** Returns a key that ignores letter case, spacing and Unicode composition. */
+/** Returns a key that ignores letter case, extra spaces and Unicode composition. */
 export const getNameKey = name =>
-  name === '' ? '' : name.normalize('NFC').toUpperCase().replace(/\s+/g, '');
+  name.normalize('NFC').toUpperCase().replace(/\s+/g, ' ').trim();
 
 /** Prints "1 job" or "2 jobs". `count` is a number or a BigInt. */
 export const formatCount = (count, noun) =>

@@ -10,7 +10,7 @@ import {
   describeStockPlan,
   listSheetGroups,
 } from '../sheetGroups';
-import {describeSheetGroup} from '../sheetInstructions';
+import {CUT_LEGEND, describeSheetGroup} from '../sheetInstructions';
 import {composeDocument} from './layout';
 
 const listMatLines = (name, {color}, {borders, opening}, format) => {
@@ -85,6 +85,7 @@ export const buildCutList = (totals, {format, date, projectName}) =>
     {title: 'Fourply cut list', date, unit: format.unit, projectName},
     [
       ...totals.summaries.map(summary => listJobLines(summary, format)),
+      [totals.stocks.length > 0 && CUT_LEGEND],
       ...listPlanSections(totals, format),
     ],
   );

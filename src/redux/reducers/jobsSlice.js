@@ -69,7 +69,9 @@ const jobsSlice = createSlice({
     undoDelete: state => {
       const items = [...original(state).items];
       for (const {job, index} of [...original(state).deleted].reverse()) {
-        items.splice(index, 0, job);
+        if (!items.some(({id}) => id === job.id)) {
+          items.splice(index, 0, job);
+        }
       }
       state.items = items;
       state.deleted = [];

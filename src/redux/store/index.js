@@ -4,6 +4,19 @@ import {rootReducer} from '../reducers';
 import {createJobsState} from '../reducers/jobsSlice';
 import {createWriteQueue} from './persistence';
 
+export const createStore = (storage, preloadedState) =>
+  configureStore({
+    reducer: rootReducer,
+    preloadedState,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: {storage, enqueue: createWriteQueue()}},
+        // These development checks traverse every job and plan on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+
 /**
  * Reads `storage` once and returns the store. Writes nothing. Rejects if a
  * read fails, so no store exists that could overwrite unread data.
@@ -14,19 +27,9 @@ export const loadStore = async storage => {
     readBackups(storage),
   ]);
   const pendingText = problem && !backups.includes(text) ? text : null;
-  return configureStore({
-    reducer: rootReducer,
-    preloadedState: {
-      ...worksheet,
-      jobs: createJobsState(worksheet.jobs),
-      recovery: {problem, pendingText, backups},
-    },
-    middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({
-        thunk: {extraArgument: {storage, enqueue: createWriteQueue()}},
-        // These development checks traverse every job and plan on each action.
-        immutableCheck: false,
-        serializableCheck: false,
-      }),
+  return createStore(storage, {
+    ...worksheet,
+    jobs: createJobsState(worksheet.jobs),
+    recovery: {problem, pendingText, backups},
   });
 };

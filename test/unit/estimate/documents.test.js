@@ -33,10 +33,10 @@ describe.each(['receipt', 'order', 'cutList'])('the %s', documentType => {
 test.each(['receipt', 'cutList'])(
   'the %s names the project it covers',
   documentType => {
-    const jobs = [createJob({project: 'Okafor'})];
+    const jobs = [createJob({project: 'Gallery'})];
 
-    expect(getDocumentLines(documentType, {jobs}, 'Okafor')).toContain(
-      'Project: Okafor',
+    expect(getDocumentLines(documentType, {jobs}, 'Gallery')).toContain(
+      'Project: Gallery',
     );
   },
 );

@@ -66,13 +66,13 @@ test('contains no room, note or project name, even for a job with warnings', () 
   const job = createJob({
     room: 'Nursery',
     note: 'Unpaid',
-    project: 'Okafor',
+    project: 'Gallery',
     frameW: 50,
     frameH: 60,
   });
 
-  const text = getDocumentLines('order', {jobs: [job]}, 'Okafor').join('\n');
+  const text = getDocumentLines('order', {jobs: [job]}, 'Gallery').join('\n');
 
   expect(text).toContain('2 × frame 50×60');
-  expect(text).not.toMatch(/Nursery|Unpaid|Okafor/i);
+  expect(text).not.toMatch(/Nursery|Unpaid|Gallery/i);
 });

@@ -17,23 +17,23 @@ import {applyActions, createState} from '../../support/state';
 import {createJob} from '../../support/worksheet';
 
 // Each subset of these jobs has a different frame count.
-const OKAFOR_JOBS = [
-  createJob({project: 'Okafor', quantity: 1}),
-  createJob({project: 'OKAFOR', quantity: 2}),
+const GALLERY_JOBS = [
+  createJob({project: 'Gallery', quantity: 1}),
+  createJob({project: 'GALLERY', quantity: 2}),
 ];
 const OTHER_JOBS = [
-  createJob({project: 'Lindqvist', quantity: 4}),
+  createJob({project: 'Library', quantity: 4}),
   createJob({quantity: 8}),
 ];
-const OKAFOR_IDS = OKAFOR_JOBS.map(({id}) => id);
+const GALLERY_IDS = GALLERY_JOBS.map(({id}) => id);
 
-const CHOOSE_OKAFOR = chooseProject(getNameKey('Okafor'));
+const CHOOSE_GALLERY = chooseProject(getNameKey('Gallery'));
 
-const updateOkaforJobs = changes => updateJobs({ids: OKAFOR_IDS, changes});
+const updateGalleryJobs = changes => updateJobs({ids: GALLERY_IDS, changes});
 
 const getStateAfter = (...actions) =>
   applyActions(
-    createState({jobs: [...OKAFOR_JOBS, ...OTHER_JOBS]}),
+    createState({jobs: [...GALLERY_JOBS, ...OTHER_JOBS]}),
     ...actions,
   );
 
@@ -41,8 +41,8 @@ const listProjectNames = state => selectProjects(state).map(({name}) => name);
 
 test('jobs are grouped by project name, whatever its letter case', () => {
   expect(selectProjects(getStateAfter())).toMatchObject([
-    {name: 'Okafor', jobs: OKAFOR_JOBS},
-    {name: 'Lindqvist', jobs: [OTHER_JOBS[0]]},
+    {name: 'Gallery', jobs: GALLERY_JOBS},
+    {name: 'Library', jobs: [OTHER_JOBS[0]]},
   ]);
 });
 
@@ -51,11 +51,11 @@ test('the totals cover every job until a project is chosen', () => {
 });
 
 test('the totals follow the chosen project', () => {
-  expect(selectTotals(getStateAfter(CHOOSE_OKAFOR)).frameCount).toBe(3);
+  expect(selectTotals(getStateAfter(CHOOSE_GALLERY)).frameCount).toBe(3);
 });
 
 describe('a project marked done', () => {
-  const MARK_DONE = updateOkaforJobs({isDone: true});
+  const MARK_DONE = updateGalleryJobs({isDone: true});
 
   test('is left out of the totals', () => {
     expect(selectTotals(getStateAfter(MARK_DONE)).frameCount).toBe(12);
@@ -63,24 +63,24 @@ describe('a project marked done', () => {
 
   test('keeps its jobs in the list', () => {
     expect(
-      selectScopedJobs(getStateAfter(MARK_DONE, CHOOSE_OKAFOR)),
+      selectScopedJobs(getStateAfter(MARK_DONE, CHOOSE_GALLERY)),
     ).toHaveLength(2);
   });
 
   test('is listed after the open projects', () => {
     expect(listProjectNames(getStateAfter(MARK_DONE))).toEqual([
-      'Lindqvist',
-      'Okafor',
+      'Library',
+      'Gallery',
     ]);
   });
 
   test('is open again once one job is reopened', () => {
     const reopenJob = updateJobs({
-      ids: [OKAFOR_IDS[0]],
+      ids: [GALLERY_IDS[0]],
       changes: {isDone: false},
     });
 
-    const state = getStateAfter(CHOOSE_OKAFOR, MARK_DONE, reopenJob);
+    const state = getStateAfter(CHOOSE_GALLERY, MARK_DONE, reopenJob);
 
     expect(selectChosenProject(state).isDone).toBe(false);
     expect(selectTotals(state).frameCount).toBe(1);
@@ -90,8 +90,8 @@ describe('a project marked done', () => {
 describe('the chosen project', () => {
   test('stays chosen when it is renamed', () => {
     const state = getStateAfter(
-      CHOOSE_OKAFOR,
-      updateOkaforJobs({project: 'Stairs'}),
+      CHOOSE_GALLERY,
+      updateGalleryJobs({project: 'Stairs'}),
     );
 
     expect(selectChosenProject(state).name).toBe('Stairs');
@@ -99,8 +99,8 @@ describe('the chosen project', () => {
 
   test('merges with a project whose name it is given', () => {
     const state = getStateAfter(
-      CHOOSE_OKAFOR,
-      updateOkaforJobs({project: 'Lindqvist'}),
+      CHOOSE_GALLERY,
+      updateGalleryJobs({project: 'Library'}),
     );
 
     expect(selectTotals(state).frameCount).toBe(7);
@@ -108,8 +108,8 @@ describe('the chosen project', () => {
 
   test('stays chosen when a job is saved into it', () => {
     const state = getStateAfter(
-      CHOOSE_OKAFOR,
-      saveJob(createJob({project: 'okafor'})),
+      CHOOSE_GALLERY,
+      saveJob(createJob({project: 'gallery'})),
     );
 
     expect(selectChosenProject(state).jobs).toHaveLength(3);
@@ -119,18 +119,18 @@ describe('the chosen project', () => {
     ['a job is saved into another', saveJob(createJob({project: 'Stairs'}))],
     [
       'pasted jobs belong to another',
-      addJobs([createJob({project: 'Okafor'}), createJob()]),
+      addJobs([createJob({project: 'Gallery'}), createJob()]),
     ],
-    ['it is deleted', deleteJobs(OKAFOR_IDS)],
+    ['it is deleted', deleteJobs(GALLERY_IDS)],
   ])('changes to All when %s', (_, action) => {
     expect(
-      selectChosenProject(getStateAfter(CHOOSE_OKAFOR, action)),
+      selectChosenProject(getStateAfter(CHOOSE_GALLERY, action)),
     ).toBeNull();
   });
 });
 
 test('Undo restores a deleted project', () => {
-  const state = getStateAfter(deleteJobs(OKAFOR_IDS), undoDelete());
+  const state = getStateAfter(deleteJobs(GALLERY_IDS), undoDelete());
 
-  expect(selectProjects(state)[0].jobs).toEqual(OKAFOR_JOBS);
+  expect(selectProjects(state)[0].jobs).toEqual(GALLERY_JOBS);
 });

@@ -96,7 +96,7 @@ describe('units', () => {
 
 describe('project', () => {
   test.each([
-    ['defaultProject without a Project column', {}, 'Smith'],
+    ['defaultProject without a Project column', {}, 'Gallery'],
     ['empty if its cell is empty', {Project: ''}, ''],
     ['the Customer without a Project column', {Customer: 'Lee'}, 'Lee'],
     [
@@ -105,7 +105,7 @@ describe('project', () => {
       'Stairs',
     ],
   ])('is %s', (_, cells, expected) => {
-    const [job] = listJobs(parseCells(cells, {defaultProject: 'Smith'}));
+    const [job] = listJobs(parseCells(cells, {defaultProject: 'Gallery'}));
 
     expect(job.project).toBe(expected);
   });

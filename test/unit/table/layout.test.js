@@ -19,8 +19,8 @@ test.each([
   ['CR line ends', TABLE.replaceAll('\n', '\r')],
   ['mixed line ends', `${HEADER}\r\n${DEN_ROW}\r${DEN_ROW}\n`],
   ['a title with other delimiters', `Order;\tMay; 2026\n\n${TABLE}`],
-  ['a title with column names', `Project,Smith,Room,All\n${TABLE}`],
-  ['a title that starts with a quote', `"Smith" order\n${TABLE}`],
+  ['a title with column names', `Project,Gallery,Room,All\n${TABLE}`],
+  ['a title that starts with a quote', `"Gallery" order\n${TABLE}`],
   ['empty rows', `\n${HEADER}\n\n${DEN_ROW}\n,,,,,,\n \n${DEN_ROW}\n\n`],
   ['an empty first column', TABLE.replace(/^/gm, ',')],
   [
@@ -56,7 +56,7 @@ test('a header alone gives no error and no rows', () => {
 test('row numbers are those of the spreadsheet', () => {
   const {rows} = parseLines([
     'sep=,',
-    'Smith order',
+    'Gallery order',
     HEADER,
     `${DEN_ROW}"two\nlines"`,
     '',

@@ -8,8 +8,8 @@ test('a table that needs no assumption has no notes', () => {
 
 test.each([
   [
-    'Skipped rows 1 and 2 above the header (“Smith order”).',
-    ['Smith order', 'May', '', HEADER, EXPLICIT_ROW],
+    'Skipped rows 1 and 2 above the header (“Gallery order”).',
+    ['Gallery order', 'May', '', HEADER, EXPLICIT_ROW],
   ],
   ['Skipped the repeated header in row 3.', [HEADER, EXPLICIT_ROW, HEADER]],
   [
@@ -38,9 +38,9 @@ test.each([
   ],
   ['With no Quantity column, 1 is used for every job.', {Qty: undefined}, {}],
   [
-    'With no Project column, the jobs join “Smith”.',
+    'With no Project column, the jobs join “Gallery”.',
     {},
-    {defaultProject: 'Smith'},
+    {defaultProject: 'Gallery'},
   ],
   [
     'A Created or Updated date in row 2 is not written like 2026-01-31, so today is used.',

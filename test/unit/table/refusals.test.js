@@ -109,7 +109,7 @@ test.each([
     'ends at an inch mark in a later size',
     [HEADER, `${DEN_ROW}"Oak`, 'Hall,Float,16 x 20",8 x 10",0,1,'],
   ],
-  ['is in a title', ['', '"Smith order', HEADER, DEN_ROW]],
+  ['is in a title', ['', '"Gallery order', HEADER, DEN_ROW]],
 ])('an opening quote that %s is refused with its row', (_, lines) => {
   expect(parseLines(lines)).toMatchObject(
     createRefusal('row 2 opens with a quote'),

@@ -17,11 +17,14 @@ test('each kind of line break becomes one space', () => {
 
 test.each([
   ['Off White', ' off  WHITE '],
-  ['Off White', 'offwhite'],
   ['Crème', 'Cre\u0300me'],
   ['Weiß', 'WEISS'],
 ])('%j and %j have the same name key', (name, otherName) => {
   expect(getNameKey(name)).toBe(getNameKey(otherName));
+});
+
+test('names that split into different words have different keys', () => {
+  expect(getNameKey('Unit 1 12')).not.toBe(getNameKey('Unit 11 2'));
 });
 
 test('names that differ by an accent have different keys', () => {
