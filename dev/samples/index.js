@@ -1,6 +1,4 @@
-import {EMPTY_WORKSHEET} from '~services/storageFormat';
-import {writeWorksheet} from '~services/storageService';
-import {createMemoryStorage} from '../../test/support/memoryStorage';
+import {createStoredWorksheet} from '../../test/support/worksheet';
 import {createSampleJob} from './createSampleJob';
 import {generateJobs} from './generateJobs';
 import {HOME_JOBS} from './homeJobs';
@@ -19,10 +17,5 @@ export const createSampleStorage = async sampleName => {
       `sample "${sampleName}" is not one of: ${Object.keys(SAMPLES).join(', ')}`,
     );
   }
-  const storage = createMemoryStorage();
-  await writeWorksheet(storage, {
-    ...EMPTY_WORKSHEET,
-    jobs: SAMPLES[sampleName](),
-  });
-  return storage;
+  return createStoredWorksheet({jobs: SAMPLES[sampleName]()});
 };

@@ -11,7 +11,10 @@
  */
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {StatusLine} from '~components/Common';
 import KeyboardBar from '~components/Form/KeyboardBar';
@@ -35,6 +38,7 @@ const FormScreen = ({
   children,
 }) => {
   const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const {bottom} = useSafeAreaInsets();
   const {activeField, actions} = useFieldFocus(fieldOrder);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -44,7 +48,7 @@ const FormScreen = ({
 
   const footer = (hasNumberPad || footerButtons) && (
     <ScreenFooter
-      note={isShortWindow ? null : footerNote}
+      note={isShortWindow || isKeyboardVisible ? null : footerNote}
       keyboardBar={hasNumberPad && <KeyboardBar name={activeField} />}
       buttons={footerButtons}
       onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}

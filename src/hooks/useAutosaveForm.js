@@ -4,7 +4,9 @@ import {AppState} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {createDraft, parseDraft, setDraftInput} from '~config/draft';
 import {decodeRecord} from '~config/records';
+import {useConfirmation} from '~providers/ConfirmationProvider';
 import {useToasts} from '~providers/ToastProvider';
+import {DISCARD_CONFIRMATION} from './useDiscardGuard';
 import useSettings from './useSettings';
 
 /**
@@ -17,6 +19,8 @@ const useAutosaveForm = (form, record, saveValues) => {
   const navigation = useNavigation();
   const settings = useSettings();
   const {showErrorToast} = useToasts();
+  const requestConfirmation = useConfirmation();
+  const [hasFailedToLeave, setHasFailedToLeave] = useState(false);
   // Typed inputs that have not been stored, by field name.
   const [edits, setEdits] = useState({});
 
@@ -52,8 +56,17 @@ const useAutosaveForm = (form, record, saveValues) => {
     return isSaved;
   });
 
+  /** After a second failure the user may discard, so the screen can be left. */
+  const saveBeforeLeaving = async () => {
+    if (await saveEdits()) {
+      return true;
+    }
+    setHasFailedToLeave(true);
+    return hasFailedToLeave && requestConfirmation(DISCARD_CONFIRMATION);
+  };
+
   usePreventRemove(Object.keys(edits).length > 0, async ({data}) => {
-    if (!(await saveEdits())) {
+    if (!(await saveBeforeLeaving())) {
       return;
     }
     const messages = Object.entries(errors).map(

@@ -2,7 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useConfirmation} from '~providers/ConfirmationProvider';
 
-const DISCARD_CONFIRMATION = {
+export const DISCARD_CONFIRMATION = {
   title: 'Discard changes?',
   message: "What you entered here hasn't been saved.",
   confirmLabel: 'Discard',

@@ -24,6 +24,7 @@ const useJobList = () => {
     limitNote: isFull ? limitMessage : null,
     isSearchable:
       jobCount >= MIN_SEARCHABLE_JOB_COUNT || (jobCount > 0 && query !== ''),
+    matchCount: deferredQuery === '' ? null : rows.length,
     query,
     setQuery,
   };

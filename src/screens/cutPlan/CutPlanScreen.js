@@ -1,9 +1,10 @@
 import Scissors from 'lucide-react-native/icons/scissors';
-import {ChoiceGroup, EmptyMessage} from '~components/Common';
+import {ChoiceGroup, EmptyMessage, ThemedText} from '~components/Common';
 import ListScreen from '~containers/ListScreen';
 import ScreenHeader from '~containers/ScreenHeader';
 import {PLANNING_TEXT} from '~estimate/costLines';
 import {describeSheet} from '~estimate/sheetGroups';
+import {CUT_LEGEND} from '~estimate/sheetInstructions';
 import useCutPlan from '~hooks/useCutPlan';
 import useSettings from '~hooks/useSettings';
 import {joinParts} from '~utils/text';
@@ -47,7 +48,11 @@ const CutPlanScreen = () => {
             value={sheet.material}
             onChange={chooseMaterial}
           />
-          {items.length === 0 && (
+          {items.length > 0 ? (
+            <ThemedText variant="detail" color="secondaryText">
+              {CUT_LEGEND}
+            </ThemedText>
+          ) : (
             <EmptyMessage
               icon={Scissors}
               {...(isPlanned ? NO_PIECES_MESSAGE : PLANNING_MESSAGE)}

@@ -18,7 +18,7 @@ const getRowKey = summary => summary.job.id;
 const renderRow = summary => <JobRow summary={summary} />;
 
 const JobsScreen = ({navigation}) => {
-  const {rows, hasJobs, limitNote, isSearchable, query, setQuery} =
+  const {rows, hasJobs, limitNote, isSearchable, matchCount, query, setQuery} =
     useJobList();
 
   const hasProjects = useProjects().projects.length > 0;
@@ -47,7 +47,7 @@ const JobsScreen = ({navigation}) => {
             {isSearchable && (
               <JobSearch
                 query={query}
-                matchCount={rows.length}
+                matchCount={matchCount}
                 onChange={setQuery}
               />
             )}

@@ -2,7 +2,7 @@
  * FrameSuggestionSheet: frames for the artwork and borders on screen.
  *
  * Props:
- *   options   from suggestFrames; the first is the exact size
+ *   options   from suggestFrames
  *   onSelect  (option) => void
  *   onClose
  */
@@ -29,7 +29,8 @@ const FrameSuggestionSheet = ({options, onSelect, onClose}) => {
           <ThemedText variant="heading">
             {joinParts([
               formatSizeWithUnit(option.frame, settings),
-              index === 0 ? 'exact size' : (option.name ?? 'standard'),
+              option.isExact && 'exact size',
+              option.isStandard && (option.name ?? 'standard'),
             ])}
           </ThemedText>
           <ThemedText variant="detail">
@@ -37,7 +38,7 @@ const FrameSuggestionSheet = ({options, onSelect, onClose}) => {
           </ThemedText>
         </TouchTarget>
       ))}
-      {options.length === 1 && (
+      {!options.some(option => option.isStandard) && (
         <ThemedText color="secondaryText">
           No standard frame is this large.
         </ThemedText>

@@ -2,8 +2,9 @@
  * JobSearch: the search field above the list.
  *
  * Props:
- *   query, matchCount
- *   onChange  (query) => void
+ *   query
+ *   matchCount  null until a query has been applied
+ *   onChange    (query) => void
  */
 import X from 'lucide-react-native/icons/x';
 import {RoundButton, TextField} from '~components/Common';
@@ -16,8 +17,9 @@ const JobSearch = ({query, matchCount, onChange}) => (
     placeholder="Search room, note, project, size"
     value={query}
     hint={
-      query &&
-      `${formatCount(matchCount, 'job')} found. The totals are unchanged.`
+      matchCount === null
+        ? undefined
+        : `${formatCount(matchCount, 'job')} found. The totals are unchanged.`
     }
     accessory={
       query !== '' && (
