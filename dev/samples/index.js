@@ -1,4 +1,6 @@
-import {createStoredWorksheet} from '../../test/support/worksheet';
+import {EMPTY_WORKSHEET} from '~services/storageFormat';
+import {writeWorksheet} from '~services/storageService';
+import {createMemoryStorage} from '../../test/support/memoryStorage';
 import {createSampleJob} from './createSampleJob';
 import {generateJobs} from './generateJobs';
 import {HOME_JOBS} from './homeJobs';
@@ -17,5 +19,10 @@ export const createSampleStorage = async sampleName => {
       `sample "${sampleName}" is not one of: ${Object.keys(SAMPLES).join(', ')}`,
     );
   }
-  return createStoredWorksheet({jobs: SAMPLES[sampleName]()});
+  const storage = createMemoryStorage();
+  await writeWorksheet(storage, {
+    ...EMPTY_WORKSHEET,
+    jobs: SAMPLES[sampleName](),
+  });
+  return storage;
 };
