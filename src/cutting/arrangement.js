@@ -3,7 +3,8 @@
  *
  * The layout from the search competes with the exact solver's and with greedy
  * fills, which keep equal pieces in grids. A layout wins by enlarging the plan's
- * largest offcut, then by fewer cuts, then by a larger offcut of its own.
+ * largest offcut, then by fewer cuts, then by a larger offcut of its own, then
+ * by making more of its cuts in parallel runs.
  */
 
 import {createCutSequence} from './cutSequence';
@@ -24,7 +25,8 @@ function chooseBetterSequence(first, second, planOffcutArea) {
     Math.max(second.offcutArea, planOffcutArea) -
       Math.max(first.offcutArea, planOffcutArea) ||
     first.cuts.length - second.cuts.length ||
-    second.offcutArea - first.offcutArea;
+    second.offcutArea - first.offcutArea ||
+    first.slicedPartCount - second.slicedPartCount;
   return difference <= 0 ? first : second;
 }
 

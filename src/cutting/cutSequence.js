@@ -42,12 +42,18 @@ function slicePart({layout, part, depth}, cuts, context) {
 }
 
 /**
- * Returns {placements, cuts, offcuts, offcutArea} in the problem's coordinates.
- * `offcutArea` is the net area of the largest offcut.
+ * Returns {placements, cuts, offcuts, offcutArea, slicedPartCount} in the
+ * problem's coordinates. `offcutArea` is the net area of the largest offcut.
  */
 export function* createCutSequence(sheetLayout, context) {
   const {w, h, kerf} = context.problem;
-  const sequence = {placements: [], cuts: [], offcuts: [], offcutArea: 0};
+  const sequence = {
+    placements: [],
+    cuts: [],
+    offcuts: [],
+    offcutArea: 0,
+    slicedPartCount: 0,
+  };
   const stack = [
     {layout: sheetLayout, part: {x: 0, y: 0, w, h}, depth: OFFCUT_SEARCH_DEPTH},
   ];
@@ -68,6 +74,7 @@ export function* createCutSequence(sheetLayout, context) {
       sequence.placements.push({part, sizeIndex: layout.sizeIndex});
     } else {
       const tasks = slicePart(task, sequence.cuts, context);
+      sequence.slicedPartCount++;
       while (tasks.length > 0) {
         stack.push(tasks.pop());
       }

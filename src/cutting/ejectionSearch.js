@@ -12,22 +12,25 @@ import {collectSizeIndices} from './layout';
 import {insertPiece, listSlots} from './slots';
 import {shouldYield} from './workMeter';
 
-const WASTE_PENALTY = 10;
+// Each step draws its own waste penalty, mostly far below this maximum.
+const MAX_WASTE_PENALTY = 40;
 const EJECTED_WASTE_CREDIT = 0.5;
 const USED_AREA_PENALTY = 1;
 // A weight grows by a random share of these fractions of two areas.
 const WEIGHT_STEP_PER_PIECE_AREA = 0.4;
-const WEIGHT_STEP_PER_SHEET_AREA = 0.02;
+const WEIGHT_STEP_PER_SHEET_AREA = 0.04;
+const SKIP_PROBABILITY = 0.04;
 const TABU_STEP_COUNT = 2;
 const WORK_PER_STEP = 120;
 const WORK_PER_VISITED_SLOT = 2;
 const WORK_PER_EVALUATION = 5;
 
 /** The innermost loop of the search, so it calls no helpers. */
-function findCheapestSlot(sizeIndex, search, {problem, meter}) {
+function findCheapestSlot(sizeIndex, search, {problem, meter, getRandom}) {
   const {sheets, weights, stepCount} = search;
   const {w, h, area} = problem.sizes[sizeIndex];
-  const wastePrice = (WASTE_PENALTY * weights[sizeIndex]) / area;
+  const wastePenalty = MAX_WASTE_PENALTY * getRandom() * getRandom();
+  const wastePrice = (wastePenalty * weights[sizeIndex]) / area;
   const usedAreaPrice = (USED_AREA_PENALTY * weights[sizeIndex]) / area;
   let bestSheet = null;
   let bestSlot = null;
@@ -62,7 +65,11 @@ function findCheapestSlot(sizeIndex, search, {problem, meter}) {
       const waste = stripArea - area - EJECTED_WASTE_CREDIT * slot.ejectedWaste;
       const cost =
         waste > 0 ? ejectedWeight + waste * wastePrice : ejectedWeight;
-      if (cost < costLimit && slot.node?.sizeIndex !== sizeIndex) {
+      if (
+        cost < costLimit &&
+        slot.node?.sizeIndex !== sizeIndex &&
+        getRandom() > SKIP_PROBABILITY
+      ) {
         costLimit = cost;
         bestCost = cost + sheetCost;
         bestSheet = sheet;

@@ -8,11 +8,13 @@
 
 import {joinLayouts} from './layout';
 import {getNetArea} from './problem';
-import {convertShapeToLayout} from './shapeFronts';
+import {convertShapeToLayout, GAP_COST} from './shapeFronts';
 import {listParts} from './subsets';
 
 // Beyond this budget, only layouts of a single strip are tried.
 const WORK_BUDGET = 15000;
+// Added to `cutCost`, so that fewer strips win when the gaps are equal.
+const STRIP_COST = 10;
 const WORK_PER_STRIP = 10;
 
 function findThinnestShape(front, {w, h}, isRow) {
@@ -30,8 +32,9 @@ function cutStrip(remainder, shape, isRow) {
   const w = isRow ? remainder.w - shape.w : remainder.w;
   const h = isRow ? remainder.h : remainder.h - shape.h;
   const hasGap = isRow ? shape.h < h : shape.w < w;
-  const gapCount = remainder.gapCount + shape.gapCount + (hasGap ? 1 : 0);
-  return {w, h, gapCount, shape, isRow, previous: remainder};
+  const cutCost =
+    remainder.cutCost + shape.cutCost + STRIP_COST + (hasGap ? GAP_COST : 0);
+  return {w, h, cutCost, shape, isRow, previous: remainder};
 }
 
 function searchStrips(subset, remainder, isRow, search) {
@@ -39,9 +42,7 @@ function searchStrips(subset, remainder, isRow, search) {
   const {problem, meter} = context;
   const area = getNetArea(remainder.w, remainder.h, problem.kerf);
   if (subset === 0) {
-    if (
-      (area - best.area || best.remainder.gapCount - remainder.gapCount) > 0
-    ) {
+    if ((area - best.area || best.remainder.cutCost - remainder.cutCost) > 0) {
       search.best = {area, remainder, subset: search.sheetSubset};
     }
     return;
@@ -78,7 +79,7 @@ function searchStrips(subset, remainder, isRow, search) {
  */
 export function findLargestOffcutLayout(subsets, table, context) {
   const {problem, meter} = context;
-  const sheet = {w: problem.w, h: problem.h, gapCount: 0, previous: null};
+  const sheet = {w: problem.w, h: problem.h, cutCost: 0, previous: null};
   const search = {
     table,
     context,

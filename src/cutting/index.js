@@ -1,27 +1,25 @@
-/** Plans edge-to-edge cuts of rectangles from identical sheets. */
+/**
+ * Plans edge-to-edge cuts of rectangles from identical sheets: fewest sheets,
+ * then the largest offcut, then fewer cuts. See docs/cut-planner.md.
+ *
+ * request: {sheet: {w, h}, pieces: [{w, h, count}], kerf = 0, trim = 0}
+ * plan: {sheetCount, lowerBound, oversize, patterns}
+ * pattern: {count, placements, cuts, offcuts}
+ */
 
 import {arrangePatterns} from './arrangement';
+import {createContext} from './context';
 import {buildPlan} from './planBuilder';
-import {createProblem} from './problem';
-import {createRandom} from './random';
 import {solveProblem} from './solver';
-import {createWorkMeter} from './workMeter';
+import {drainGenerator} from './workMeter';
 
-/** Yields after each slice of work and returns the plan. */
+/** Yields after each bounded slice of work and returns the plan. */
 export function* planCutsIncrementally(request) {
-  const meter = createWorkMeter();
-  const problem = yield* createProblem(request, meter);
-  const context = {problem, meter, getRandom: createRandom()};
+  const context = yield* createContext(request);
   const {solution, lowerBound} = yield* solveProblem(context);
   const entries = yield* arrangePatterns(solution, context);
   return yield* buildPlan(entries, lowerBound, context);
 }
 
-export function planCuts(request) {
-  const planner = planCutsIncrementally(request);
-  let step = planner.next();
-  while (!step.done) {
-    step = planner.next();
-  }
-  return step.value;
-}
+export const planCuts = request =>
+  drainGenerator(planCutsIncrementally(request));

@@ -22,7 +22,11 @@ export const getLength = (rectangle, isRow) =>
 export const getBreadth = (rectangle, isRow) =>
   isRow ? rectangle.h : rectangle.w;
 
-/** Merges `additions` into `children` in place. Both are sorted by breadth. */
+/** Orders by decreasing breadth, then length, which makes equal cuts adjacent. */
+const compareChildren = (a, b, isRow) =>
+  isRow ? b.h - a.h || b.w - a.w : b.w - a.w || b.h - a.h;
+
+/** Merges `additions` into `children` in place. Both must be sorted. */
 function mergeChildren(children, additions, isRow) {
   let childIndex = children.length - 1;
   for (let index = 0; index < additions.length; index++) {
@@ -32,7 +36,7 @@ function mergeChildren(children, additions, isRow) {
     const addition = additions[index];
     while (
       childIndex >= 0 &&
-      getBreadth(children[childIndex], isRow) < getBreadth(addition, isRow)
+      compareChildren(children[childIndex], addition, isRow) > 0
     ) {
       children[childIndex + index + 1] = children[childIndex];
       childIndex--;

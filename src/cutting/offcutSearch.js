@@ -15,6 +15,7 @@ import {addLayouts, mergeEntries, sumDemand} from './solution';
 import {selectWorkingSet} from './workingSet';
 
 const MAX_SHEET_COUNT = 8;
+const SHEETS_PER_SIZE = 3;
 // The smallest improvement worth a search, as a share of the sheet's area.
 const MIN_GAIN = 0.005;
 const EXACT_WORK_BUDGET = 30000;
@@ -44,7 +45,11 @@ function* findLargerOffcut(solution, isRow, context) {
 
 export function* enlargeOffcut(solution, context) {
   const {problem, meter} = context;
-  const {patterns, rest} = selectWorkingSet(solution, MAX_SHEET_COUNT, meter);
+  const sheetCount = Math.min(
+    MAX_SHEET_COUNT,
+    SHEETS_PER_SIZE * problem.sizes.length,
+  );
+  const {patterns, rest} = selectWorkingSet(solution, sheetCount, meter);
   const demand = sumDemand(patterns, problem);
   const exactLayouts = yield* solveExactly(demand, EXACT_WORK_BUDGET, context);
   if (exactLayouts !== null) {

@@ -1,10 +1,11 @@
 /**
  * Turns a fractional solution into whole sheets. Each pattern is cut as often as
- * its amount rounds down to, and the greedy method places the remaining pieces.
+ * its amount rounds down to, and the heuristics place the remaining pieces.
  * Further attempts first round up the largest fractions, one more each time.
  */
 
 import {removeSurplusPieces} from './layout';
+import {reduceSheetCount} from './sheetReduction';
 import {TOLERANCE} from './simplex';
 import {
   addToDemand,
@@ -19,17 +20,23 @@ import {solveByValueCorrection} from './valueCorrection';
 const MAX_ROUNDED_UP_COUNT = 4;
 // Removing surplus pieces visits every piece of a pattern in one slice.
 const MAX_ROUNDED_UP_PIECE_COUNT = 1000;
-const RESIDUAL_ATTEMPT_COUNT = 2;
-const RESIDUAL_WORK_BUDGET = 10000;
+const RESIDUAL_CORRECTION = {attemptCount: 2, workBudget: 5000};
+const SEARCH_WORK_PER_SHEET = 5000;
+const MAX_SEARCH_WORK = 200000;
 
 function* completeSolution(partialSolution, demand, lowerBound, context) {
-  const options = {
-    targetSheetCount: lowerBound - countSheets(partialSolution),
-    attemptCount: RESIDUAL_ATTEMPT_COUNT,
-    workBudget: RESIDUAL_WORK_BUDGET,
-  };
+  const targetSheetCount = lowerBound - countSheets(partialSolution);
+  const residual = yield* solveByValueCorrection(
+    demand,
+    {...RESIDUAL_CORRECTION, targetSheetCount},
+    context,
+  );
+  const workBudget = Math.min(
+    MAX_SEARCH_WORK,
+    countSheets(residual) * SEARCH_WORK_PER_SHEET,
+  );
   return partialSolution.concat(
-    yield* solveByValueCorrection(demand, options, context),
+    yield* reduceSheetCount(residual, targetSheetCount, workBudget, context),
   );
 }
 

@@ -1,12 +1,14 @@
 /**
  * The front of a set of pieces lists its minimal bounding boxes within the
  * sheet, by increasing width and decreasing height. A shape is one such box with
- * its leaf or the two shapes that it joins; `gapCount` counts the joins that
- * leave waste, each of which costs a cut. Two fronts combine in linear time.
+ * its leaf or the two shapes that it joins. Two fronts combine in linear time.
  */
 
 import {createLeaf, joinLayouts} from './layout';
 
+// `cutCost` ranks shapes of one size. A gap takes an extra cut. Each row or
+// column costs 1, so that a grid is cut in parallel strips.
+export const GAP_COST = 1000;
 const WORK_PER_SHAPE = 6;
 
 export function createPieceFront(sizeIndex, problem) {
@@ -20,12 +22,22 @@ export function createPieceFront(sizeIndex, problem) {
     .map(leaf => ({
       w: leaf.w,
       h: leaf.h,
-      gapCount: 0,
+      cutCost: 0,
       isRow: false,
       first: null,
       second: null,
       leaf,
     }));
+}
+
+function getCutCost(isRow, first, second) {
+  const hasGap = isRow ? first.h !== second.h : first.w !== second.w;
+  const mergedCount =
+    (first.leaf === null && first.isRow === isRow ? 1 : 0) +
+    (second.leaf === null && second.isRow === isRow ? 1 : 0);
+  return (
+    first.cutCost + second.cutCost + (hasGap ? GAP_COST : 0) + 1 - mergedCount
+  );
 }
 
 /** Adds the join of two shapes to `front`, unless a shape there is as good. */
@@ -37,11 +49,10 @@ function addShape(front, w, h, isRow, first, second) {
   if (start > 0 && front[start - 1].h <= h) {
     return;
   }
-  const hasGap = isRow ? first.h !== second.h : first.w !== second.w;
-  const gapCount = first.gapCount + second.gapCount + (hasGap ? 1 : 0);
+  const cutCost = getCutCost(isRow, first, second);
   if (start < front.length) {
     const rival = front[start];
-    if (rival.w === w && (rival.h - h || rival.gapCount - gapCount) <= 0) {
+    if (rival.w === w && (rival.h - h || rival.cutCost - cutCost) <= 0) {
       return;
     }
   }
@@ -52,7 +63,7 @@ function addShape(front, w, h, isRow, first, second) {
   front.splice(start, end - start, {
     w,
     h,
-    gapCount,
+    cutCost,
     isRow,
     first,
     second,

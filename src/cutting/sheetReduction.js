@@ -4,21 +4,17 @@ import {distributePieces} from './ejectionSearch';
 import {addLayouts, countSheets} from './solution';
 import {selectWorkingSet} from './workingSet';
 
-/** Rearranges at most `maxSheetCount` sheets for each sheet removed. */
 export function* reduceSheetCount(
   initialSolution,
-  {targetSheetCount, maxSheetCount, workBudget},
+  targetSheetCount,
+  workBudget,
   context,
 ) {
   const {problem, meter} = context;
   const workLimit = meter.work + workBudget;
   let solution = initialSolution;
   while (countSheets(solution) > targetSheetCount) {
-    const {patterns, area, rest} = selectWorkingSet(
-      solution,
-      maxSheetCount,
-      meter,
-    );
+    const {patterns, area, rest} = selectWorkingSet(solution, Infinity, meter);
     if (area > (patterns.length - 1) * problem.w * problem.h) {
       break;
     }

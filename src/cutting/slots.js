@@ -11,20 +11,20 @@ import {
   collectSizeIndices,
   createLeaf,
   getBreadth,
+  getLength,
   joinLayouts,
 } from './layout';
 
 // In place of `node`, which is child `index` of `parent.node`.
 const REPLACE_NODE = 0;
-// In place of the children `index` and `otherIndex` of `parent.node`.
+// In place of the children `index - 1` and `index` of `parent.node`.
 const REPLACE_PAIR = 1;
 // At the end of the row or column `parent.node`.
 const APPEND = 2;
 // In the margin beside the children of `parent.node` from `index` on.
 const FILL_MARGIN = 3;
 
-const MAX_PAIR_DISTANCE = 3;
-const CROSSWISE_PROBABILITY = 0.95;
+const CROSSWISE_PROBABILITY = 0.87;
 const WORK_PER_SLOT = 14;
 
 /** `length` is along the row or column `isRow`, and `breadth` is across it. */
@@ -41,7 +41,6 @@ function addSlot(slots, kind, parent, index, isRow, length, breadth) {
     kind,
     parent,
     index,
-    otherIndex: -1,
     node: null,
   };
   slots.push(slot);
@@ -72,13 +71,11 @@ function addInnerSlots(parent, length, breadth, listing) {
   if (slack >= minLength) {
     addSlot(slots, APPEND, parent, 0, isRow, slack, breadth);
   }
-  // Ejecting both of two children is the parent's own slot.
-  const pairDistance = children.length > 2 ? MAX_PAIR_DISTANCE : 0;
   // Below the root, the margin beside all children is an APPEND slot further up.
   let previousMargin =
     parent.parent === null ? 0 : breadth - getBreadth(node, isRow);
   let remainingLength = length;
-  const childWeights = [];
+  let previousWeight = 0;
   for (let index = 0; index < children.length; index++) {
     const child = children[index];
     const childLength = isRow ? child.w : child.h;
@@ -110,12 +107,10 @@ function addInnerSlots(parent, length, breadth, listing) {
     visitNode(slot, child, listing);
     parent.ejectedWeight += slot.ejectedWeight;
     parent.ejectedArea += slot.ejectedArea;
-    childWeights.push(slot.ejectedWeight);
 
-    const firstIndex = index > pairDistance ? index - pairDistance : 0;
-    for (let otherIndex = firstIndex; otherIndex < index; otherIndex++) {
-      const other = children[otherIndex];
-      const pairLength = slotLength + (isRow ? other.w : other.h);
+    // Ejecting both of two children is the parent's own slot.
+    if (index > 0 && children.length > 2) {
+      const pairLength = slotLength + getLength(children[index - 1], isRow);
       const pair = addSlot(
         slots,
         REPLACE_PAIR,
@@ -125,9 +120,9 @@ function addInnerSlots(parent, length, breadth, listing) {
         pairLength,
         breadth,
       );
-      pair.otherIndex = otherIndex;
-      pair.ejectedWeight = slot.ejectedWeight + childWeights[otherIndex];
+      pair.ejectedWeight = previousWeight + slot.ejectedWeight;
     }
+    previousWeight = slot.ejectedWeight;
   }
 }
 
@@ -146,7 +141,7 @@ export function listSlots(layout, {w, h}, {weights, minLength}, meter) {
 }
 
 function rebuildParent(slot, layout, ejectedSizeIndices) {
-  const {kind, index, otherIndex} = slot;
+  const {kind, index} = slot;
   const {node} = slot.parent;
   const children = node.children === null ? [node] : node.children.slice();
   if (kind === APPEND) {
@@ -157,8 +152,8 @@ function rebuildParent(slot, layout, ejectedSizeIndices) {
   } else {
     if (kind === REPLACE_PAIR) {
       collectSizeIndices(children[index], ejectedSizeIndices);
-      collectSizeIndices(children[otherIndex], ejectedSizeIndices);
-      children[otherIndex] = null;
+      collectSizeIndices(children[index - 1], ejectedSizeIndices);
+      children[index - 1] = null;
     }
     children[index] = layout;
   }

@@ -13,96 +13,97 @@ import {addLayouts, countPieces, countSheets, getDemand} from './solution';
 import {solveByValueCorrection} from './valueCorrection';
 import {MAX_WORKING_PIECE_COUNT} from './workingSet';
 
-const EXACT_WORK_BUDGET = 60000;
+const FIRST_EXACT_WORK_BUDGET = 60000;
+const SECOND_EXACT_WORK_BUDGET = 1e6;
 
 // Value correction is brief where a stronger method follows it.
-const BRIEF_CORRECTION = {attemptCount: 1, workBudget: 15000};
-const FULL_CORRECTION_ATTEMPT_COUNT = 8;
-const FULL_CORRECTION_WORK_PER_SIZE = 24000;
-const MAX_CORRECTION_WORK = 12e6;
+const BRIEF_CORRECTION = {attemptCount: 1, workPerSize: 2500, maxWork: 20000};
+const FULL_CORRECTION = {attemptCount: 8, workPerSize: 24000, maxWork: 9e6};
 
 const RELAXATION_ALWAYS_SIZE_COUNT = 12;
 const RELAXATION_MAX_SIZE_COUNT = 80;
-const RELAXATION_MIN_MEAN_COUNT = 2.5;
-const RELAXATION_WORK_PER_PIECE = 20000;
-const MAX_RELAXATION_WORK = 8e6;
+const RELAXATION_MIN_MEAN_COUNT = 2;
+const RELAXATION_WORK_PER_PIECE = 30000;
+const RELAXATION_MAX_WORK = 8e6;
 
-// A search among few sheets comes first, because it keeps repeated patterns.
-const NARROW_SEARCH = {maxSheetCount: 10, workBudget: 200000};
-const WIDE_SEARCH_WORK_PER_PIECE = 25000;
-const MAX_WIDE_SEARCH_WORK = 2.5e6;
+const SEARCH_WORK_PER_PIECE = 35000;
+const SEARCH_MAX_WORK = 2.2e6;
 
 /** The relaxation is close to the optimum when sizes are few or repeat often. */
-const isRelaxationUseful = (sizeCount, pieceCount) =>
-  sizeCount <= RELAXATION_ALWAYS_SIZE_COUNT ||
-  (sizeCount <= RELAXATION_MAX_SIZE_COUNT &&
-    pieceCount >= RELAXATION_MIN_MEAN_COUNT * sizeCount);
+const isRelaxationUseful = demand =>
+  demand.length <= RELAXATION_ALWAYS_SIZE_COUNT ||
+  (demand.length <= RELAXATION_MAX_SIZE_COUNT &&
+    countPieces(demand) >= RELAXATION_MIN_MEAN_COUNT * demand.length);
 
-function* findInitialResult(demand, isBrief, context) {
-  const effort = isBrief
-    ? BRIEF_CORRECTION
-    : {
-        attemptCount: FULL_CORRECTION_ATTEMPT_COUNT,
-        workBudget: Math.min(
-          MAX_CORRECTION_WORK,
-          demand.length * FULL_CORRECTION_WORK_PER_SIZE,
-        ),
-      };
-  const solution = yield* solveByValueCorrection(
-    demand,
-    {...effort, targetSheetCount: getAreaBound(context.problem)},
-    context,
-  );
-  const lowerBound = yield* findDualFeasibleBound(
-    countSheets(solution),
-    context,
-  );
+const isOptimal = ({solution, lowerBound}) =>
+  countSheets(solution) === lowerBound;
+
+function* findExactResult(demand, workBudget, context) {
+  const layouts = yield* solveExactly(demand, workBudget, context);
+  return layouts === null
+    ? null
+    : {solution: addLayouts([], layouts, context), lowerBound: layouts.length};
+}
+
+function* findGreedyResult(demand, context) {
+  const {attemptCount, workPerSize, maxWork} =
+    isRelaxationUseful(demand) || countPieces(demand) <= MAX_WORKING_PIECE_COUNT
+      ? BRIEF_CORRECTION
+      : FULL_CORRECTION;
+  const options = {
+    targetSheetCount: getAreaBound(context.problem),
+    attemptCount,
+    workBudget: Math.min(maxWork, demand.length * workPerSize),
+  };
+  const solution = yield* solveByValueCorrection(demand, options, context);
+  const upperBound = countSheets(solution);
+  const lowerBound = yield* findDualFeasibleBound(upperBound, context);
   return {solution, lowerBound};
 }
 
-function* improveByRelaxation(initial, pieceCount, context) {
-  const {solution, lowerBound} = yield* solveByColumnGeneration(
-    initial,
-    Math.min(MAX_RELAXATION_WORK, pieceCount * RELAXATION_WORK_PER_PIECE),
-    context,
+function* improveByRelaxation(result, demand, context) {
+  const workBudget = Math.min(
+    RELAXATION_MAX_WORK,
+    countPieces(demand) * RELAXATION_WORK_PER_PIECE,
   );
-  const options = {...NARROW_SEARCH, targetSheetCount: lowerBound};
+  return yield* solveByColumnGeneration(result, workBudget, context);
+}
+
+function* improveBySearch({solution, lowerBound}, demand, context) {
+  const workBudget = Math.min(
+    SEARCH_MAX_WORK,
+    countPieces(demand) * SEARCH_WORK_PER_PIECE,
+  );
   return {
-    solution: yield* reduceSheetCount(solution, options, context),
+    solution: yield* reduceSheetCount(
+      solution,
+      lowerBound,
+      workBudget,
+      context,
+    ),
     lowerBound,
   };
 }
 
-function* solveHeuristically(demand, context) {
-  const pieceCount = countPieces(demand);
-  const usesRelaxation = isRelaxationUseful(demand.length, pieceCount);
-  const isBrief = usesRelaxation || pieceCount <= MAX_WORKING_PIECE_COUNT;
-  let result = yield* findInitialResult(demand, isBrief, context);
-  if (usesRelaxation && countSheets(result.solution) > result.lowerBound) {
-    result = yield* improveByRelaxation(result, pieceCount, context);
+function* findHeuristicResult(demand, context) {
+  let result = yield* findGreedyResult(demand, context);
+  if (!isOptimal(result) && isRelaxationUseful(demand)) {
+    result = yield* improveByRelaxation(result, demand, context);
   }
-  const {lowerBound} = result;
-  const options = {
-    targetSheetCount: lowerBound,
-    maxSheetCount: Infinity,
-    workBudget: Math.min(
-      MAX_WIDE_SEARCH_WORK,
-      pieceCount * WIDE_SEARCH_WORK_PER_PIECE,
-    ),
-  };
-  const solution = yield* reduceSheetCount(result.solution, options, context);
-  return {solution: yield* enlargeOffcut(solution, context), lowerBound};
+  if (!isOptimal(result)) {
+    result =
+      (yield* findExactResult(demand, SECOND_EXACT_WORK_BUDGET, context)) ??
+      (yield* improveBySearch(result, demand, context));
+  }
+  const solution = yield* enlargeOffcut(result.solution, context);
+  return {solution, lowerBound: result.lowerBound};
 }
 
 /** Returns {solution, lowerBound}. No two patterns hold the same pieces. */
 export function* solveProblem(context) {
   const demand = getDemand(context.problem);
-  const layouts = yield* solveExactly(demand, EXACT_WORK_BUDGET, context);
-  if (layouts === null) {
-    return yield* solveHeuristically(demand, context);
-  }
-  return {
-    solution: addLayouts([], layouts, context),
-    lowerBound: layouts.length,
-  };
+  return (
+    (yield* findExactResult(demand, FIRST_EXACT_WORK_BUDGET, context)) ??
+    (yield* findHeuristicResult(demand, context))
+  );
 }

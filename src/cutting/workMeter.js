@@ -15,3 +15,12 @@ export function shouldYield(meter) {
   meter.sliceEnd = meter.work + WORK_PER_SLICE;
   return true;
 }
+
+/** Runs all the slices of `generator` and returns its result. */
+export function drainGenerator(generator) {
+  let step = generator.next();
+  while (!step.done) {
+    step = generator.next();
+  }
+  return step.value;
+}
