@@ -11,15 +11,22 @@ const ES_MODULE_PACKAGES = [
   'uuid',
 ];
 
+const SHARED_OPTIONS = {
+  setupFiles: ['<rootDir>/test/support/idleCallbacks.js'],
+  fakeTimers: {doNotFake: ['requestIdleCallback', 'cancelIdleCallback']},
+};
+
 module.exports = {
   // With a cold cache, the first test of a file also compiles React Native.
   testTimeout: 180000,
   projects: [
     {
+      ...SHARED_OPTIONS,
       displayName: 'unit',
       testMatch: ['<rootDir>/test/unit/**/*.test.js'],
     },
     {
+      ...SHARED_OPTIONS,
       displayName: 'app',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',

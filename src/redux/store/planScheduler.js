@@ -1,4 +1,7 @@
-/** Computes missing cut plans in short slices, between frames. */
+/**
+ * Computes missing cut plans in short slices. Idle callbacks yield to input and
+ * rendering, and unlike Android's timers they are not limited to one a frame.
+ */
 import {planCutsIncrementally} from '~cutting';
 import {cachePlans} from '../reducers/plansSlice';
 import {selectPlanRequests} from '../selectors/estimate';
@@ -6,13 +9,15 @@ import {selectPlanRequests} from '../selectors/estimate';
 // The clock decides only when a slice ends; the plan does not depend on it.
 const SLICE_DURATION_MS = 6;
 
+const IDLE_OPTIONS = {timeout: 16};
+
 /** Keeps `store`'s plan cache complete. Returns a function that stops it. */
 export const startPlanScheduler = store => {
   // Unfinished generators and finished, undispatched plans, by request key.
   let generators = new Map();
   let finishedPlans = {};
   let requests = null;
-  let timerId = null;
+  let idleHandle = null;
 
   const runSlice = () => {
     const deadline = performance.now() + SLICE_DURATION_MS;
@@ -20,7 +25,7 @@ export const startPlanScheduler = store => {
       let step;
       do {
         if (performance.now() >= deadline) {
-          timerId = setTimeout(runSlice, 0);
+          idleHandle = requestIdleCallback(runSlice, IDLE_OPTIONS);
           return;
         }
         step = generator.next();
@@ -31,8 +36,10 @@ export const startPlanScheduler = store => {
     }
     const plans = finishedPlans;
     finishedPlans = {};
-    timerId = null;
-    store.dispatch(cachePlans({plans, activeKeys: requests.map(r => r.key)}));
+    idleHandle = null;
+    store.dispatch(
+      cachePlans({plans, activeKeys: requests.map(({key}) => key)}),
+    );
   };
 
   const updateGenerators = () => {
@@ -49,8 +56,8 @@ export const startPlanScheduler = store => {
           generators.get(key) ?? planCutsIncrementally(request),
         ]),
     );
-    if (generators.size > 0 && timerId === null) {
-      timerId = setTimeout(runSlice, 0);
+    if (generators.size > 0 && idleHandle === null) {
+      idleHandle = requestIdleCallback(runSlice, IDLE_OPTIONS);
     }
   };
 
@@ -58,6 +65,8 @@ export const startPlanScheduler = store => {
   updateGenerators();
   return () => {
     unsubscribe();
-    clearTimeout(timerId);
+    if (idleHandle !== null) {
+      cancelIdleCallback(idleHandle);
+    }
   };
 };
