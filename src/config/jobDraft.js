@@ -118,16 +118,16 @@ export const changeJobInput = (draft, name, input, settings) => {
     : edited;
 };
 
-/** Compares meanings, so retyping 5 as 5.0 is not an edit. */
-export const isJobDraftEdited = (draft, initialDraft, settings) => {
-  const {values} = parseJobDraft(draft, settings);
-  const {values: initialValues} = parseJobDraft(initialDraft, settings);
-  return Object.keys(draft.inputs).some(
+/**
+ * Compares two `{inputs, values}` by meaning, so retyping 5 as 5.0 is not an
+ * edit.
+ */
+export const isJobDraftEdited = ({inputs, values}, initial) =>
+  Object.keys(inputs).some(
     name =>
-      draft.inputs[name] !== initialDraft.inputs[name] &&
-      !(name in values && areValuesEqual(values[name], initialValues[name])),
+      inputs[name] !== initial.inputs[name] &&
+      !(name in values && areValuesEqual(values[name], initial.values[name])),
   );
-};
 
 /** Returns the geometry of a parsed draft, or null if it cannot be drawn yet. */
 export const computeDraftGeometry = ({values, errors}) =>

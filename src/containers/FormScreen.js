@@ -51,6 +51,7 @@ const FormScreen = ({
       note={isShortWindow || isKeyboardVisible ? null : footerNote}
       keyboardBar={hasNumberPad && <KeyboardBar name={activeField} />}
       buttons={footerButtons}
+      avoidsKeyboard
       onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
     />
   );

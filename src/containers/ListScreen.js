@@ -8,16 +8,24 @@
  *   items, getItemKey, renderItem
  *   itemGap           the space above each item
  *   initialItemCount  about as many items as fill one screen
- *   footerNote, footerButtons  as in ScreenFooter
+ *   footerNote, footerButtons, footerAvoidsKeyboard  as in ScreenFooter
  */
 import {memo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import useIsShortWindow from '~hooks/useIsShortWindow';
 import {PAGE_MARGIN, SECTION_GAP} from '~theme/metrics';
 import ContentColumn from './ContentColumn';
 import ScreenFooter from './ScreenFooter';
 import ScreenLayout from './ScreenLayout';
+
+// The space kept between the keyboard and the caret of a field in the list.
+const CARET_MARGIN = 96;
+
+const renderScrollView = props => (
+  <KeyboardAwareScrollView bottomOffset={CARET_MARGIN} {...props} />
+);
 
 const ListItem = memo(({item, gap, renderItem}) => (
   <ContentColumn style={{paddingTop: gap}}>{renderItem(item)}</ContentColumn>
@@ -34,6 +42,7 @@ const ListScreen = ({
   initialItemCount,
   footerNote,
   footerButtons,
+  footerAvoidsKeyboard = false,
 }) => {
   const isShortWindow = useIsShortWindow();
   const {bottom} = useSafeAreaInsets();
@@ -43,10 +52,15 @@ const ListScreen = ({
       header={!isShortWindow && header}
       footer={
         footerButtons && (
-          <ScreenFooter note={footerNote} buttons={footerButtons} />
+          <ScreenFooter
+            note={footerNote}
+            buttons={footerButtons}
+            avoidsKeyboard={footerAvoidsKeyboard}
+          />
         )
       }>
       <FlatList
+        renderScrollComponent={renderScrollView}
         data={items}
         keyExtractor={getItemKey}
         renderItem={({item}) => (

@@ -1,11 +1,12 @@
 /**
- * ScreenFooter: the fixed bottom bar, which stays above the keyboard. On wide
- * windows the keyboard bar and the buttons share one row.
+ * ScreenFooter: the fixed bottom bar. On wide windows the keyboard bar and the
+ * buttons share one row.
  *
  * Props:
- *   note         text that explains a disabled button
- *   keyboardBar  a KeyboardBar
- *   buttons      ActionButtons
+ *   note            text that explains a disabled button
+ *   keyboardBar     a KeyboardBar
+ *   buttons         ActionButtons
+ *   avoidsKeyboard  moves up with the keyboard
  *   onLayout
  */
 import {StyleSheet, View} from 'react-native';
@@ -15,11 +16,18 @@ import {ThemedText, WrapRow} from '~components/Common';
 import {usePalette} from '~context/PaletteContext';
 import ContentColumn from './ContentColumn';
 
-const ScreenFooter = ({note, keyboardBar, buttons, onLayout}) => {
+const ScreenFooter = ({
+  note,
+  keyboardBar,
+  buttons,
+  avoidsKeyboard,
+  onLayout,
+}) => {
   const palette = usePalette();
   const {bottom} = useSafeAreaInsets();
   return (
     <KeyboardStickyView
+      enabled={avoidsKeyboard}
       offset={{opened: bottom}}
       style={[
         styles.footer,

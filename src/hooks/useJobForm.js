@@ -26,10 +26,9 @@ const describeBlockers = (errors, missingFields) => {
 /** Holds the editor's draft. The result is a value for FormContext. */
 const useJobForm = initialValues => {
   const settings = useSettings();
-  const [initialDraft] = useState(() =>
+  const [draft, updateDraft] = useState(() =>
     createJobDraft(initialValues, settings),
   );
-  const [draft, updateDraft] = useState(initialDraft);
   const [touchedFields, setTouchedFields] = useState({});
 
   const changeInput = (name, input) => {
@@ -38,6 +37,8 @@ const useJobForm = initialValues => {
   };
 
   const parsed = parseJobDraft(draft, settings);
+  const content = {inputs: draft.inputs, values: parsed.values};
+  const [initialContent] = useState(content);
   const missingFields = listMissingFields(draft, parsed.errors);
   const visibleErrors = Object.entries(parsed.errors).filter(
     ([name]) => touchedFields[name] || !missingFields.includes(name),
@@ -54,7 +55,7 @@ const useJobForm = initialValues => {
     values: parsed.values,
     geometry: computeDraftGeometry(parsed),
     isValid: parsed.isValid,
-    isEdited: isJobDraftEdited(draft, initialDraft, settings),
+    isEdited: isJobDraftEdited(content, initialContent),
     blockerText: describeBlockers(parsed.errors, missingFields),
   };
 };

@@ -2,6 +2,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ErrorBoundary} from 'react-error-boundary';
+import {useReducedMotion} from 'react-native-reanimated';
 import {usePalette} from '~context/PaletteContext';
 import CutPlanScreen from '~screens/cutPlan/CutPlanScreen';
 import RenderErrorScreen from '~screens/errors/RenderErrorScreen';
@@ -25,11 +26,12 @@ const renderErrorBoundary = ({children}) => (
 
 const AppStack = () => {
   const palette = usePalette();
+  const animation = useReducedMotion() ? 'none' : 'default';
   const colors = {...DefaultTheme.colors, background: palette.page};
   return (
     <NavigationContainer theme={{...DefaultTheme, colors}}>
       <Stack.Navigator
-        screenOptions={SCREEN_OPTIONS}
+        screenOptions={{...SCREEN_OPTIONS, animation}}
         screenLayout={renderErrorBoundary}>
         <Stack.Screen name="Jobs" component={JobsScreen} />
         <Stack.Screen name="JobEditor" component={JobEditorScreen} />

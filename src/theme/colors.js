@@ -21,6 +21,7 @@ const SHARED_COLORS = {
 export const PALETTES = {
   light: {
     ...SHARED_COLORS,
+    scheme: 'light',
     page: '#F6F7F9',
     panel: '#FFFFFF',
     panelShadow: '0 1px 6px rgba(23, 54, 79, 0.08)',
@@ -42,6 +43,7 @@ export const PALETTES = {
   },
   dark: {
     ...SHARED_COLORS,
+    scheme: 'dark',
     page: '#101A24',
     panel: '#1B2836',
     panelShadow: '0 1px 6px rgba(0, 0, 0, 0.3)',

@@ -7,6 +7,10 @@ const MAX_DENOMINATOR = 128;
 
 const computeGcd = (a, b) => (b === 0 ? a : computeGcd(b, a % b));
 
+// String() is much faster than toFixed(), but uses an exponent below 1e-6.
+const formatDecimal = value =>
+  value < 1e-6 ? trimDecimalZeros(value.toFixed(8)) : String(value);
+
 const formatMixedFraction = (ticks, unit) => {
   const ticksPerUnit = TICKS_PER_UNIT[unit];
   const remainder = ticks % ticksPerUnit;
@@ -27,7 +31,7 @@ const isShownAsFraction = (ticks, {unit, inchFormat}) =>
 /** Prints non-negative `ticks` in `format.unit`, as text that parses back exactly. */
 export const formatExactTicks = (ticks, format) =>
   isFiniteDecimal(ticks, format.unit) && !isShownAsFraction(ticks, format)
-    ? trimDecimalZeros((ticks / TICKS_PER_UNIT[format.unit]).toFixed(8))
+    ? formatDecimal(ticks / TICKS_PER_UNIT[format.unit])
     : formatMixedFraction(ticks, format.unit);
 
 const hasShortExactForm = ({ticks, unit}) =>

@@ -3,8 +3,9 @@
  *
  * Props:
  *   text
- *   tone     a key of TONES
- *   variant  a key of TEXT_VARIANTS
+ *   tone      a key of TONES
+ *   variant   a key of TEXT_VARIANTS
+ *   isSilent  keeps an error from being announced when it appears
  */
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -23,12 +24,12 @@ const ICONS = {
   error: CircleAlert,
 };
 
-const StatusLine = ({text, tone, variant = 'detail'}) => {
+const StatusLine = ({text, tone, variant = 'detail', isSilent}) => {
   const {color} = TONES[tone];
-  const isError = tone === 'error';
-  useAnnouncement(isError ? text : null);
+  const isAnnounced = tone === 'error' && !isSilent;
+  useAnnouncement(isAnnounced ? text : null);
   return (
-    <View role={isError ? 'alert' : undefined} style={styles.line}>
+    <View role={isAnnounced ? 'alert' : undefined} style={styles.line}>
       <View style={styles.icon}>
         <ThemedIcon icon={ICONS[tone]} color={color} size={15} />
       </View>

@@ -68,6 +68,8 @@ const TextField = ({
             aria-label={label}
             accessibilityHint={error ?? hint}
             autoComplete="off"
+            cursorColor={palette.text}
+            keyboardAppearance={palette.scheme}
             disableFullscreenUI
             placeholderTextColor={palette.secondaryText}
             onFocus={handleFocus}

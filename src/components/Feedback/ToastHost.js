@@ -21,7 +21,13 @@ import {PAGE_MARGIN, RADII} from '~theme/metrics';
 const ToastRow = ({icon, text, action}) => {
   const palette = usePalette();
   return (
-    <View role="alert" style={[styles.row, {backgroundColor: palette.toast}]}>
+    <View
+      role="alert"
+      style={[
+        styles.row,
+        !action && styles.passive,
+        {backgroundColor: palette.toast},
+      ]}>
       {icon && <ThemedIcon icon={icon} color="onHeader" />}
       <ThemedText variant="label" color="onHeader" style={styles.text}>
         {text}
@@ -87,7 +93,13 @@ const ToastHost = ({position, offset}) => {
 };
 
 const styles = StyleSheet.create({
-  rows: {gap: 8, maxWidth: 520, paddingHorizontal: PAGE_MARGIN, width: '100%'},
+  rows: {
+    gap: 8,
+    pointerEvents: 'box-none',
+    maxWidth: 520,
+    paddingHorizontal: PAGE_MARGIN,
+    width: '100%',
+  },
   row: {
     alignItems: 'center',
     borderRadius: RADII.chip,
@@ -96,6 +108,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: 14,
   },
+  passive: {pointerEvents: 'none'},
   text: {flex: 1, paddingVertical: 10},
   undo: {justifyContent: 'center', paddingHorizontal: 8},
 });

@@ -13,13 +13,15 @@ import NoJobsMessage from './components/NoJobsMessage';
 import ProjectBar from './components/ProjectBar';
 import RecoveryNotice from './components/RecoveryNotice';
 
+const SCREEN_ROW_COUNT = 5;
+
 const getRowKey = summary => summary.job.id;
 
 const renderRow = summary => <JobRow summary={summary} />;
 
 const JobsScreen = ({navigation}) => {
   const {rows, hasJobs, limitNote, isSearchable, matchCount, query, setQuery} =
-    useJobList();
+    useJobList(SCREEN_ROW_COUNT);
 
   const hasProjects = useProjects().projects.length > 0;
   const {problem} = useRecovery();
@@ -58,7 +60,7 @@ const JobsScreen = ({navigation}) => {
       items={rows}
       getItemKey={getRowKey}
       renderItem={renderRow}
-      initialItemCount={6}
+      initialItemCount={SCREEN_ROW_COUNT}
       footerNote={limitNote}
       footerButtons={
         <>

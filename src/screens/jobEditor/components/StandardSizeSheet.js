@@ -22,8 +22,9 @@ const ORIENTATIONS = {portrait: 'Portrait', landscape: 'Landscape'};
 const StandardSizeSheet = ({onClose}) => {
   const {inputs, values, settings, updateDraft} = useFormContext();
   const [target, setTarget] = useState('frame');
+  const isFrameLandscape = values.frameW?.ticks > values.frameH?.ticks;
   const [orientation, setOrientation] = useState(
-    values.frameW?.ticks > values.frameH?.ticks ? 'landscape' : 'portrait',
+    isFrameLandscape ? 'landscape' : 'portrait',
   );
   const [prompt, setPrompt] = useState(null);
   const recentOptions = useRecentSizes(target).map(size => ({size}));

@@ -32,7 +32,12 @@ const PastedRow = ({row}) => (
     style={styles.panel}>
     {row.job && <JobDetails job={row.job} />}
     {row.errors.map(({column, message}, index) => (
-      <StatusLine key={index} text={`${column}: ${message}`} tone="error" />
+      <StatusLine
+        key={index}
+        text={`${column}: ${message}`}
+        tone="error"
+        isSilent
+      />
     ))}
   </Panel>
 );
