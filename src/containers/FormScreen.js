@@ -1,7 +1,7 @@
 /**
  * FormScreen: a scrolling screen that provides a form to its fields and keeps
  * the focused field, its error and the footer above the keyboard. In a short
- * window the header and the footer's note scroll with the content.
+ * window the header scrolls with the content.
  *
  * Props:
  *   header      a ScreenHeader
@@ -16,7 +16,6 @@ import {
   useKeyboardState,
 } from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {StatusLine} from '~components/Common';
 import KeyboardBar from '~components/Form/KeyboardBar';
 import {FieldFocusContext, FormContext} from '~context/FormContext';
 import useFieldFocus from '~hooks/useFieldFocus';
@@ -48,7 +47,7 @@ const FormScreen = ({
 
   const footer = (hasNumberPad || footerButtons) && (
     <ScreenFooter
-      note={isShortWindow || isKeyboardVisible ? null : footerNote}
+      note={isKeyboardVisible ? null : footerNote}
       keyboardBar={hasNumberPad && <KeyboardBar name={activeField} />}
       buttons={footerButtons}
       avoidsKeyboard
@@ -65,12 +64,7 @@ const FormScreen = ({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{paddingBottom: PAGE_MARGIN + bottom}}>
             {isShortWindow && header}
-            <ContentColumn style={styles.content}>
-              {children}
-              {isShortWindow && footerNote ? (
-                <StatusLine text={footerNote} tone="neutral" />
-              ) : null}
-            </ContentColumn>
+            <ContentColumn style={styles.content}>{children}</ContentColumn>
           </KeyboardAwareScrollView>
         </ScreenLayout>
       </FieldFocusContext>

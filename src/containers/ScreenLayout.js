@@ -20,7 +20,9 @@ const ScreenToasts = ({hasFooter}) => {
   const isFocused = useIsFocused();
   const {hasOverlay} = useToastState();
   const {bottom} = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(state => state.height);
+  const keyboardHeight = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
   // A footer already spans the bottom inset.
   const coveredHeight =
     Math.max(keyboardHeight, bottom) - (hasFooter ? bottom : 0);

@@ -4,8 +4,6 @@ import {formatMoney} from '~utils/money';
 import {formatCount, joinParts} from '~utils/text';
 import {MOUNT_STYLE_LABELS} from './mountStyles';
 
-export const UNNAMED_COLOR_LABEL = 'No colour named';
-
 export const appendUnreliableMark = (text, isUnreliable) =>
   isUnreliable ? `${text} !` : text;
 
@@ -37,11 +35,11 @@ const listMaterialLines = materialTotal => {
     sheet.material === 'glazing'
       ? `Glazing (${sheet.label.toLowerCase()})`
       : `${sheet.label} boards`;
-  const colorStocks = stocks.some(({color}) => color) ? stocks : [];
+  const colorStocks = stocks.filter(({colorLabel}) => colorLabel);
   return [
     createSheetLine(label, materialTotal),
     ...colorStocks.map(stock => ({
-      ...createSheetLine(stock.color || UNNAMED_COLOR_LABEL, stock),
+      ...createSheetLine(stock.colorLabel, stock),
       isColorLine: true,
     })),
   ];

@@ -7,6 +7,7 @@ import {
 import {sumBigInts} from '~utils/numbers';
 import {computeArea} from '~utils/size';
 import {formatCount, joinParts} from '~utils/text';
+import {appendUnreliableMark} from './costLines';
 import {groupByFrameSize, listPlannedSizes} from './planRequest';
 
 /**
@@ -36,8 +37,8 @@ export const listSheetGroups = stock => {
   });
 };
 
-export const describeStockName = ({sheet, color}) =>
-  joinParts([sheet.label, color]);
+export const describeStockName = ({sheet, colorLabel}) =>
+  joinParts([sheet.label, colorLabel]);
 
 export const describeSheet = ({size, kerf, trim}, format) =>
   joinParts([
@@ -71,7 +72,7 @@ export const describeStockPlan = stock => {
       pieceCount > 0 && `${formatShare(usedArea, sheetArea)} used`,
     ]),
     purchase: joinParts([
-      `To buy: ${buyCount}${oversize.length > 0 ? ' !' : ''}`,
+      appendUnreliableMark(`To buy: ${buyCount}`, oversize.length > 0),
       spareCount > 0n && `${spareCount} spare`,
       buyCount > areaCount && `${areaCount} by area`,
     ]),

@@ -14,6 +14,8 @@ import {MATERIAL_KEYS} from './materials';
 
 const HUNDRED_PERCENT = 100n * FIXED_POINT_SCALE;
 
+const UNNAMED_COLOR_LABEL = 'No colour named';
+
 export const countFrames = summaries =>
   summaries.reduce((count, {job}) => count + job.quantity, 0);
 
@@ -38,12 +40,17 @@ const listStocks = (summaries, {sheets, materials}) => {
       groups.get(key).summaries.push(summary);
     }
   }
+  const hasColors = [...groups.values()].some(({color}) => color);
   return Array.from(groups.values(), group => {
     const sheet = sheets[group.material];
     const area = sumBigInts(group.summaries, item => item.layerArea);
     return {
       ...group,
       sheet,
+      colorLabel:
+        hasColors && group.material === 'mat'
+          ? group.color || UNNAMED_COLOR_LABEL
+          : '',
       area,
       areaCount: divideCeiling(
         addWaste(area, materials.wastePct),

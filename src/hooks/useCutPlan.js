@@ -19,13 +19,22 @@ const listPlanItems = stocks =>
     })),
   ]);
 
+const createColorChip = ({key, colorLabel, planCount}) => ({
+  key,
+  label: colorLabel,
+  badge: String(planCount),
+});
+
 const useCutPlan = () => {
   const {totals, scopeLabel} = useTotals();
   const [chosenMaterial, chooseMaterial] = useState(null);
+  const [chosenStockKey, chooseStock] = useState(null);
   const {materialTotals, isPlanned} = totals;
-  const {sheet, stocks} =
+  const {sheet, stocks, planCount} =
     materialTotals.find(item => item.sheet.material === chosenMaterial) ??
     findDefaultMaterial(materialTotals);
+  const plannedStocks = isPlanned ? stocks : [];
+  const chosenStock = plannedStocks.find(({key}) => key === chosenStockKey);
 
   return {
     scopeLabel,
@@ -38,7 +47,11 @@ const useCutPlan = () => {
         : item.sheet.label,
     })),
     chooseMaterial,
-    items: isPlanned ? listPlanItems(stocks) : [],
+    colorChips: plannedStocks.map(createColorChip),
+    sheetCount: String(planCount),
+    chosenStockKey: chosenStock?.key ?? null,
+    chooseStock,
+    items: listPlanItems(chosenStock ? [chosenStock] : plannedStocks),
   };
 };
 

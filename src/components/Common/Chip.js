@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 4,
   },
-  filling: {flexGrow: 1, paddingHorizontal: 8},
+  filling: {flexGrow: 1, paddingHorizontal: 5},
   label: {flexShrink: 1, textAlign: 'center'},
   badge: {borderRadius: RADII.pill, paddingHorizontal: 7, paddingVertical: 1},
 });

@@ -29,13 +29,14 @@ const Notice = ({title, lines, tone = 'neutral', children}) => {
           {line}
         </ThemedText>
       ))}
-      {children}
+      {children && <View style={styles.controls}>{children}</View>}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   notice: {borderRadius: RADII.panel, gap: 4, padding: 12},
+  controls: {marginTop: 6},
   line: {marginLeft: 21},
 });
 

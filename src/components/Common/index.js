@@ -4,6 +4,7 @@ export {default as Chip} from './Chip';
 export {default as ChoiceGroup} from './ChoiceGroup';
 export {default as Disclosure} from './Disclosure';
 export {default as EmptyMessage} from './EmptyMessage';
+export {default as FilterChips} from './FilterChips';
 export {default as Notice} from './Notice';
 export {default as Panel} from './Panel';
 export {default as Pill} from './Pill';

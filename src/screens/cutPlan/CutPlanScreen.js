@@ -1,5 +1,10 @@
 import Scissors from 'lucide-react-native/icons/scissors';
-import {ChoiceGroup, EmptyMessage, ThemedText} from '~components/Common';
+import {
+  ChoiceGroup,
+  EmptyMessage,
+  FilterChips,
+  ThemedText,
+} from '~components/Common';
 import ListScreen from '~containers/ListScreen';
 import ScreenHeader from '~containers/ScreenHeader';
 import {PLANNING_TEXT} from '~estimate/costLines';
@@ -28,8 +33,8 @@ const renderItem = ({stock, group}) =>
 
 const CutPlanScreen = () => {
   const settings = useSettings();
-  const {scopeLabel, isPlanned, sheet, tabs, chooseMaterial, items} =
-    useCutPlan();
+  const cutPlan = useCutPlan();
+  const {scopeLabel, isPlanned, sheet, tabs, colorChips, items} = cutPlan;
   const subtitle = joinParts([
     scopeLabel,
     sheet.label,
@@ -46,8 +51,17 @@ const CutPlanScreen = () => {
             role="tab"
             options={tabs}
             value={sheet.material}
-            onChange={chooseMaterial}
+            onChange={cutPlan.chooseMaterial}
           />
+          {colorChips.length > 1 && (
+            <FilterChips
+              label="Colours shown"
+              chips={colorChips}
+              allBadge={cutPlan.sheetCount}
+              chosenKey={cutPlan.chosenStockKey}
+              onChange={cutPlan.chooseStock}
+            />
+          )}
           {items.length > 0 ? (
             <ThemedText variant="detail" color="secondaryText">
               {CUT_LEGEND}

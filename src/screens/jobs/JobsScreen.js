@@ -1,6 +1,7 @@
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import {useWindowDimensions} from 'react-native';
 import {ActionButton} from '~components/Common';
 import ListScreen from '~containers/ListScreen';
 import useJobList from '~hooks/useJobList';
@@ -15,6 +16,9 @@ import RecoveryNotice from './components/RecoveryNotice';
 
 const SCREEN_ROW_COUNT = 5;
 
+// In a narrower window the three footer buttons fit one row only without icons.
+const MIN_WIDTH_FOR_ICONS = 380;
+
 const getRowKey = summary => summary.job.id;
 
 const renderRow = summary => <JobRow summary={summary} />;
@@ -23,6 +27,7 @@ const JobsScreen = ({navigation}) => {
   const {rows, hasJobs, limitNote, isSearchable, matchCount, query, setQuery} =
     useJobList(SCREEN_ROW_COUNT);
 
+  const showsIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const hasProjects = useProjects().projects.length > 0;
   const {problem} = useRecovery();
   const hasListHeader =
@@ -66,12 +71,12 @@ const JobsScreen = ({navigation}) => {
         <>
           <ActionButton
             label="Materials"
-            icon={Layers}
+            icon={showsIcons && Layers}
             onPress={() => navigation.navigate('Materials')}
           />
           <ActionButton
             label="Receipt"
-            icon={ReceiptText}
+            icon={showsIcons && ReceiptText}
             onPress={() => navigation.navigate('Receipt')}
           />
           {hasJobs && addJobButton}

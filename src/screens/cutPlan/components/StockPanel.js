@@ -31,7 +31,7 @@ const StockPanel = ({stock}) => {
       <Panel style={styles.panel}>
         <WrapRow style={styles.titleRow}>
           <ThemedText role="heading" variant="title" style={styles.title}>
-            {joinParts([stock.color, title])}
+            {joinParts([stock.colorLabel, title])}
           </ThemedText>
           {isOptimal && <Pill label="Fewest possible" tone="success" />}
         </WrapRow>
