@@ -1,5 +1,4 @@
 const path = require('node:path');
-const HtmlWebpackPlugin = require('html-webpack-plugin');
 const {DefinePlugin} = require('webpack');
 
 const projectDirectory = path.join(__dirname, '..');
@@ -38,15 +37,12 @@ module.exports = (env, {mode}) => ({
       {test: /\.(png|ttf)$/, type: 'asset/resource'},
     ],
   },
-  plugins: [
-    new DefinePlugin({__DEV__: mode === 'development'}),
-    new HtmlWebpackPlugin({template: 'dev/index.html'}),
-  ],
+  plugins: [new DefinePlugin({__DEV__: mode === 'development'})],
   performance: {hints: false},
   stats: 'errors-warnings',
   devServer: {
     host: '127.0.0.1',
     port: process.env.PORT ?? 8080,
-    static: false,
+    static: path.join(__dirname, 'public'),
   },
 });

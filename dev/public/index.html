@@ -30,5 +30,6 @@
   </head>
   <body>
     <main id="root"></main>
+    <script src="main.js"></script>
   </body>
 </html>
