@@ -14,8 +14,10 @@ import {shortenSheet} from './problem';
 import {sortByArea, sumDemand} from './solution';
 
 const EXACT_WORK_BUDGET = 6000;
-const FILL_ATTEMPTS_PER_PIECE = 1;
 const MAX_FILL_ATTEMPT_COUNT = 40;
+// Some attempts fill the whole sheet, which can leave an offcut in a corner.
+const WHOLE_SHEET_INTERVAL = 4;
+// All patterns share one budget. A pattern of many pieces may exceed it.
 const WORK_BUDGET = 60000;
 const EXTRA_WORK_BUDGET_PER_PIECE = 1500;
 const MAX_EXTRA_WORK_BUDGET = 2e6;
@@ -57,14 +59,11 @@ function* arrangePattern(pattern, planOffcutArea, workLimit, context) {
 
   const values = problem.sizes.map(size => size.area);
   const candidateSet = createCandidateSet(demand, values, context);
-  const attemptCount = Math.min(
-    MAX_FILL_ATTEMPT_COUNT,
-    (pieceCount - 2) * FILL_ATTEMPTS_PER_PIECE,
-  );
+  // The exact solver settles two pieces. Each further piece adds one attempt.
+  const attemptCount = Math.min(MAX_FILL_ATTEMPT_COUNT, pieceCount - 2);
   for (let attempt = 0; attempt < attemptCount && canImprove(); attempt++) {
-    // Fills of the whole sheet can leave an offcut in a corner.
     const sheet =
-      best.offcutArea > planOffcutArea && attempt % 4 > 0
+      best.offcutArea > planOffcutArea && attempt % WHOLE_SHEET_INTERVAL > 0
         ? chooseShorterSheet(pattern, best, context)
         : problem;
     const fill = yield* fillSheet(sheet, candidateSet, demand, context);
