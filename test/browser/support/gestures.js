@@ -1,12 +1,15 @@
-/** Swipes to the left, from near the right edge of an element. */
-const LONG_SWIPE_DISTANCE = 260;
+/**
+ * Drags to the left from near the right edge of an element. Each drag function
+ * leaves the pointer down and returns a function that releases it.
+ */
+export const LONG_SWIPE_DISTANCE = 260;
 export const SHORT_SWIPE_DISTANCE = 70;
 
 const STEP_COUNT = 10;
 const EDGE_INSET = 20;
 const TOUCH_REST_SECONDS = 0.2;
 
-const listSwipePoints = async (locator, distance) => {
+const listDragPoints = async (locator, distance) => {
   const box = await locator.boundingBox();
   return Array.from({length: STEP_COUNT + 1}, (_, index) => ({
     x: box.x + box.width - EDGE_INSET - (distance * index) / STEP_COUNT,
@@ -14,9 +17,9 @@ const listSwipePoints = async (locator, distance) => {
   }));
 };
 
-export const swipeByTouch = async (locator, distance = LONG_SWIPE_DISTANCE) => {
+export const dragByTouch = async (locator, distance) => {
   const page = locator.page();
-  const [startPoint, ...movePoints] = await listSwipePoints(locator, distance);
+  const [startPoint, ...movePoints] = await listDragPoints(locator, distance);
   const client = await page.context().newCDPSession(page);
   const dispatchTouch = (type, touchPoints, timestamp) =>
     client.send('Input.dispatchTouchEvent', {type, touchPoints, timestamp});
@@ -29,17 +32,22 @@ export const swipeByTouch = async (locator, distance = LONG_SWIPE_DISTANCE) => {
   for (const point of movePoints) {
     await dispatchTouch('touchMove', [point], moveTimestamp);
   }
-  await dispatchTouch('touchEnd', [], endTimestamp);
+  return () => dispatchTouch('touchEnd', [], endTimestamp);
 };
 
-export const swipeByMouse = async (locator, distance = LONG_SWIPE_DISTANCE) => {
+export const dragByMouse = async (locator, distance) => {
   const {mouse} = locator.page();
-  const [startPoint, ...movePoints] = await listSwipePoints(locator, distance);
+  const [startPoint, ...movePoints] = await listDragPoints(locator, distance);
 
   await mouse.move(startPoint.x, startPoint.y);
   await mouse.down();
   for (const point of movePoints) {
     await mouse.move(point.x, point.y);
   }
-  await mouse.up();
+  return () => mouse.up();
+};
+
+export const swipeByTouch = async locator => {
+  const releasePointer = await dragByTouch(locator, LONG_SWIPE_DISTANCE);
+  await releasePointer();
 };

@@ -1,5 +1,6 @@
 /**
- * Tours that together visit every screen, sheet and dialog of the browser build.
+ * Tours that together visit every screen, sheet and dialog, except the render
+ * error fallback and the multipart export sheet, which only Android shows.
  * `launchApp(page)` loads the app. `visitViews(page, inspectView)` then awaits
  * `inspectView(viewName)` in each view.
  */
@@ -92,8 +93,7 @@ const visitJobList = async (page, inspectView) => {
   await inspectDialog(page, LONGEST_PROJECT, inspectView);
   await getJobRows(page).first().tap();
   await getButton(page, 'Delete').tap();
-  // A trial tap waits for the toast to stop moving.
-  await getButton(page, 'Undo').tap({trial: true});
+  await expect(getAlert(page, '1 job deleted')).toBeInViewport({ratio: 1});
   await inspectView('Undo toast');
 };
 
