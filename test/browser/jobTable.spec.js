@@ -1,4 +1,4 @@
-import {openApp, openScreen, waitForJobsScreen} from './support/app';
+import {openApp, openScreen, reloadApp, waitForJobsScreen} from './support/app';
 import {copyText} from './support/clipboard';
 import {expect, test} from './support/fixtures';
 import {
@@ -35,6 +35,7 @@ test('all jobs copied and pasted into an empty app are restored exactly', async 
   await expect(getText(page, '40 jobs to add')).toBeVisible();
   await getButton(page, 'Add jobs').tap();
   await waitForJobsScreen(page);
+  await reloadApp(page);
 
   expect(await copyAllJobs(page)).toBe(originalTable);
 });
