@@ -1,7 +1,8 @@
 /** The editor's one-tap operations on a job draft. */
 import {sumBorders} from '~estimate/geometry';
 import {fitBorders, fitFrame, splitVerticalBorders} from '~estimate/matFitting';
-import {halveLength} from '~utils/length';
+import {hasMat} from '~estimate/mountStyles';
+import {halveLength, roundMixedLength} from '~utils/length';
 import {getExactLength} from '~utils/recordLengths';
 import {containsSize} from '~utils/size';
 import {joinWithAnd} from '~utils/text';
@@ -35,6 +36,18 @@ export const setJobGeometry = (draft, {frame, artwork, borders}, settings) => {
   return borders ? setVerticalBorders(updated, borders, settings) : updated;
 };
 
+/**
+ * For artwork typed in the current unit, a converted default overlap is rounded
+ * up to 0.01, so that fitting borders and fitting a frame are exact inverses.
+ */
+const getFittingOverlap = (artworkSide, settings) => {
+  const {unit} = settings;
+  const overlap = getExactLength(settings, 'overlap');
+  return artworkSide.unit === unit && overlap.unit !== unit
+    ? roundMixedLength({...overlap, unit: null}, unit, Math.ceil)
+    : overlap;
+};
+
 /** Returns the input of fitBorders and fitFrame, or `{error}`. */
 const readFittingInput = (draft, requiredFields, settings) => {
   const {values} = parseJobDraft(draft, settings);
@@ -47,7 +60,7 @@ const readFittingInput = (draft, requiredFields, settings) => {
     artwork: {w: values.artW, h: values.artH},
     borders: readBorders(values),
     bottomWeight: values.bottomWeight,
-    overlap: getExactLength(settings, 'overlap'),
+    overlap: getFittingOverlap(values.artW, settings),
     unit: settings.unit,
   };
 };
@@ -60,6 +73,15 @@ export const suggestBorders = (draft, settings) => {
     settings,
   );
   return input.error ? input : fitBorders(input);
+};
+
+/** Sets a standard size, and fits the borders if none has been entered. */
+export const applyStandardSize = (draft, target, size, settings) => {
+  const updated = setJobGeometry(draft, {[target]: size}, settings);
+  const {mountStyle, border, borderTop, borderBottom} = updated.inputs;
+  return !hasMat(mountStyle) || border || borderTop || borderBottom
+    ? updated
+    : setJobGeometry(updated, suggestBorders(updated, settings), settings);
 };
 
 /**

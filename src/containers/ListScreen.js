@@ -10,7 +10,8 @@
  *   initialItemCount  about as many items as fill one screen
  *   footerNote, footerButtons, footerAvoidsKeyboard  as in ScreenFooter
  */
-import {memo} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {memo, useDeferredValue} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -45,6 +46,9 @@ const ListScreen = ({
   footerAvoidsKeyboard = false,
 }) => {
   const isShortWindow = useIsShortWindow();
+  // A covered list updates at low priority, after the screen above it.
+  const isFocused = useIsFocused();
+  const deferredItems = useDeferredValue(items);
   const {bottom} = useSafeAreaInsets();
   const paddingBottom = PAGE_MARGIN + (footerButtons ? 0 : bottom);
   return (
@@ -61,7 +65,7 @@ const ListScreen = ({
       }>
       <FlatList
         renderScrollComponent={renderScrollView}
-        data={items}
+        data={isFocused ? items : deferredItems}
         keyExtractor={getItemKey}
         renderItem={({item}) => (
           <ListItem item={item} gap={itemGap} renderItem={renderItem} />
@@ -83,7 +87,7 @@ const ListScreen = ({
         }
         initialNumToRender={initialItemCount}
         maxToRenderPerBatch={initialItemCount}
-        windowSize={5}
+        windowSize={3}
         removeClippedSubviews={false}
         tabIndex={0}
         keyboardDismissMode="on-drag"

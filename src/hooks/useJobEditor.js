@@ -52,8 +52,13 @@ const useJobEditor = jobId => {
   // Stable identities keep the header and footer from rendering on each keystroke.
   const saveWithChanges = useLatestCallback(async changes => {
     const overrides = {id, createdAt: job?.createdAt, ...changes};
-    if (await actions.saveJob(createRecord(form, overrides))) {
-      returnToJobs();
+    if (!(await actions.saveJob(createRecord(form, overrides)))) {
+      return;
+    }
+    returnToJobs();
+    // A new row is appended, so it may be off screen.
+    if (!job) {
+      showToast('Job added');
     }
   });
 

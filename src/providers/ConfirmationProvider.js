@@ -26,8 +26,8 @@ export const ConfirmationProvider = ({children}) => {
 };
 
 /**
- * Returns `requestConfirmation({title, message, confirmLabel, cancelLabel?})`,
- * which resolves to true if the user confirms.
+ * Returns `requestConfirmation({title, message, confirmLabel, cancelLabel?,
+ * confirmVariant?})`, which resolves to true if the user confirms.
  */
 export const useConfirmation = () => useContext(RequestConfirmationContext);
 

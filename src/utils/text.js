@@ -34,6 +34,3 @@ export const joinWithAnd = items =>
   items.length < 2
     ? items.join('')
     : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
-
-export const capitalizeText = text =>
-  text.charAt(0).toUpperCase() + text.slice(1);

@@ -120,6 +120,14 @@ test('a job marked done leaves the totals until it is reopened', async () => {
   expect(screen.getByText('$46.00')).toBeVisible();
 });
 
+test('a ready-made frame costs only its mat board', async () => {
+  await openDenJob();
+  await pressControl(/More options/);
+  await pressControl(/Ready-made/, 'checkbox');
+  await pressControl('Save');
+  expect(screen.getByText('$12.00')).toBeVisible();
+});
+
 test('the stepper changes the quantity and stops at 1', async () => {
   await openDenJob();
   await pressControl('One fewer');

@@ -26,7 +26,7 @@ export const listRooms = state => selectJobs(state).map(job => job.room);
 export const getAreaTotals = records => selectTotals(createState(records));
 
 /** Returns `state` with every cut plan that it requests in its cache. */
-export const addPlans = state => {
+const addPlans = state => {
   const plans = Object.fromEntries(
     selectPlanRequests(state).map(({key, request}) => [key, planCuts(request)]),
   );

@@ -8,17 +8,21 @@
  */
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
+import useIsShortWindow from '~hooks/useIsShortWindow';
 import {RADII} from '~theme/metrics';
 import ThemedIcon from './ThemedIcon';
 import ThemedText from './ThemedText';
 
 const EmptyMessage = ({icon, title, message, children}) => {
   const palette = usePalette();
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
-      <View style={[styles.icon, {backgroundColor: palette.neutralFill}]}>
-        <ThemedIcon icon={icon} size={36} />
-      </View>
+      {!isShortWindow && (
+        <View style={[styles.icon, {backgroundColor: palette.neutralFill}]}>
+          <ThemedIcon icon={icon} size={36} />
+        </View>
+      )}
       <ThemedText role="heading" variant="title" style={styles.text}>
         {title}
       </ThemedText>
@@ -35,13 +39,13 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: 8,
     maxWidth: 320,
-    paddingVertical: 40,
     width: '100%',
   },
   icon: {
     alignSelf: 'center',
     borderRadius: RADII.pill,
     marginBottom: 8,
+    marginTop: 40,
     padding: 24,
   },
   text: {textAlign: 'center'},

@@ -8,31 +8,60 @@
  *   chosenKey
  *   onChange  (key) => void
  */
-import {FlatList, StyleSheet} from 'react-native';
+import {useEffect, useRef} from 'react';
+import {FlatList, StyleSheet, View, useWindowDimensions} from 'react-native';
 import Chip from './Chip';
 
-const FilterChips = ({label, chips, allBadge, chosenKey, onChange}) => (
-  <FlatList
-    horizontal
-    role="radiogroup"
-    aria-label={label}
-    data={[{key: null, label: 'All', badge: allBadge}, ...chips]}
-    keyExtractor={({key}) => JSON.stringify(key)}
-    renderItem={({item}) => (
-      <Chip
-        label={item.label}
-        badge={item.badge}
-        role="radio"
-        isSelected={item.key === chosenKey}
-        onPress={() => onChange(item.key)}
-      />
-    )}
-    windowSize={5}
-    keyboardShouldPersistTaps="handled"
-    showsHorizontalScrollIndicator={false}
-    contentContainerStyle={styles.chips}
-  />
-);
+const MAX_CHIP_WIDTH_RATIO = 0.78;
+
+const FilterChips = ({label, chips, allBadge, chosenKey, onChange}) => {
+  const {width} = useWindowDimensions();
+  const listRef = useRef(null);
+  const allChips = [{key: null, label: 'All', badge: allBadge}, ...chips];
+  const chosenIndex = allChips.findIndex(({key}) => key === chosenKey);
+
+  useEffect(() => {
+    listRef.current.scrollToIndex({
+      index: chosenIndex,
+      viewPosition: 0.3,
+      animated: false,
+    });
+  }, [chosenIndex]);
+
+  // Called for a chip that has not been measured yet.
+  const scrollToEstimate = ({index, averageItemLength}) =>
+    listRef.current.scrollToOffset({
+      offset: index * averageItemLength,
+      animated: false,
+    });
+
+  return (
+    <FlatList
+      ref={listRef}
+      onScrollToIndexFailed={scrollToEstimate}
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      data={allChips}
+      keyExtractor={({key}) => JSON.stringify(key)}
+      renderItem={({item}) => (
+        <View style={{maxWidth: MAX_CHIP_WIDTH_RATIO * width}}>
+          <Chip
+            label={item.label}
+            badge={item.badge}
+            role="radio"
+            isSelected={item.key === chosenKey}
+            onPress={() => onChange(item.key)}
+          />
+        </View>
+      )}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   chips: {gap: 8},

@@ -19,7 +19,7 @@ const ConfirmationDialog = () => {
         />
         <ActionButton
           label={confirmLabel}
-          variant="danger"
+          variant={confirmation.confirmVariant ?? 'danger'}
           onPress={() => onAnswer(true)}
         />
       </WrapRow>

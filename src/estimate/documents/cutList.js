@@ -1,6 +1,6 @@
 /** The bench's document: every mat layer, then the cuts of every sheet. */
 import {formatLength, formatSize} from '~utils/formatLength';
-import {formatCount, joinParts, joinWithAnd} from '~utils/text';
+import {formatCount, joinParts, joinWithAnd, toSingleLine} from '~utils/text';
 import {PLANNING_TEXT} from '../costLines';
 import {MOUNT_STYLE_LABELS} from '../mountStyles';
 import {
@@ -35,7 +35,7 @@ const listLayerLines = ({geometry, layers}, format) => {
     : [];
 };
 
-const listJobLines = (summary, format) => {
+const listJobLines = (summary, format, showsProject) => {
   const {job, room, frameText, note} = summary;
   const style = MOUNT_STYLE_LABELS[job.mountStyle].toLowerCase();
   const notNeeded = [
@@ -44,6 +44,7 @@ const listJobLines = (summary, format) => {
   ].filter(Boolean);
   return [
     joinParts([room, style, `${job.quantity} × outer size ${frameText}`]),
+    showsProject && job.project && `  Project: ${toSingleLine(job.project)}`,
     ...listLayerLines(summary, format),
     notNeeded.length > 0 && `  Not needed: ${joinWithAnd(notNeeded)}`,
     note && `  Note: ${note}`,
@@ -84,7 +85,9 @@ export const buildCutList = (totals, {format, date, projectName}) =>
   composeDocument(
     {title: 'Fourply cut list', date, unit: format.unit, projectName},
     [
-      ...totals.summaries.map(summary => listJobLines(summary, format)),
+      ...totals.summaries.map(summary =>
+        listJobLines(summary, format, !projectName),
+      ),
       [totals.stocks.length > 0 && CUT_LEGEND],
       ...listPlanSections(totals, format),
     ],

@@ -72,8 +72,8 @@ const JobEditor = ({jobId, isNewCopy}) => {
           />
         </>
       }>
-      <OpeningPreview />
       <RoomPanel />
+      <OpeningPreview />
       <SizesPanel />
       <DetailsPanel />
       <OptionsPanel />

@@ -21,14 +21,14 @@ const MIN_WIDTH_FOR_ICONS = 380;
 
 const getRowKey = summary => summary.job.id;
 
-const renderRow = summary => <JobRow summary={summary} />;
-
 const JobsScreen = ({navigation}) => {
   const {rows, hasJobs, limitNote, isSearchable, matchCount, query, setQuery} =
     useJobList(SCREEN_ROW_COUNT);
 
   const showsIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
-  const hasProjects = useProjects().projects.length > 0;
+  const {projects, chosenProject} = useProjects();
+  const hasProjects = projects.length > 0;
+  const showsAllProjects = chosenProject === null;
   const {problem} = useRecovery();
   const hasListHeader =
     Boolean(problem) || hasProjects || isSearchable || !hasJobs;
@@ -64,7 +64,9 @@ const JobsScreen = ({navigation}) => {
       }
       items={rows}
       getItemKey={getRowKey}
-      renderItem={renderRow}
+      renderItem={summary => (
+        <JobRow summary={summary} showsProject={showsAllProjects} />
+      )}
       initialItemCount={SCREEN_ROW_COUNT}
       footerNote={limitNote}
       footerButtons={

@@ -24,8 +24,9 @@ const PasteJobsScreen = ({navigation}) => {
       invalidRows.length === 0 ||
       (await requestConfirmation({
         title: `Leave out ${formatCount(invalidRows.length, 'row')}?`,
-        message: `Rows with a problem won't be added. ${formatCount(addCount, 'job')} will.`,
+        message: `${formatCount(addCount, 'job')} will be added. Rows with a problem won't.`,
         confirmLabel: 'Add the rest',
+        confirmVariant: 'primary',
         cancelLabel: 'Keep editing',
       }));
     if (isConfirmed && (await jobImport.importJobs())) {
@@ -51,6 +52,7 @@ const PasteJobsScreen = ({navigation}) => {
       getItemKey={getRowKey}
       renderItem={renderRow}
       initialItemCount={5}
+      footerAvoidsKeyboard
       footerButtons={
         <>
           <ActionButton label="Cancel" onPress={() => navigation.goBack()} />

@@ -1,5 +1,6 @@
 import {changeJobInput, createJobDraft, parseJobDraft} from '~config/jobDraft';
 import {
+  applyStandardSize,
   rotateJobDraft,
   setJobGeometry,
   suggestBorders,
@@ -7,6 +8,7 @@ import {
 } from '~config/jobDraftTools';
 import {NEW_JOB_VALUES} from '~config/jobForm';
 import {formatSize} from '~utils/formatLength';
+import {createLength} from '~utils/length';
 import {createSettings} from '../../support/worksheet';
 
 const INCHES = createSettings();
@@ -112,6 +114,32 @@ test('rotation swaps the sizes and keeps the weight at the bottom', () => {
   });
 });
 
+describe('a standard artwork size', () => {
+  const chooseArtwork = inputs =>
+    applyStandardSize(
+      typeInputs({frameW: '11', frameH: '14', ...inputs}),
+      'artwork',
+      {w: createLength(8, 'in'), h: createLength(10, 'in')},
+      INCHES,
+    );
+
+  test('fits empty borders', () => {
+    expect(getBorderInputs(chooseArtwork({}))).toEqual([
+      '1.75',
+      '2.25',
+      '2.25',
+    ]);
+  });
+
+  test('keeps a typed border', () => {
+    expect(getBorderInputs(chooseArtwork({border: '2'}))).toEqual([
+      '2',
+      '',
+      '',
+    ]);
+  });
+});
+
 describe('Find a frame', () => {
   const listFrames = (inputs, settings = INCHES) =>
     suggestFrames(typeInputs(inputs, settings), settings).options.map(
@@ -127,6 +155,11 @@ describe('Find a frame', () => {
       '40×50',
       '40×60',
     ]);
+  });
+
+  test('returns the frame that the borders were fitted to, with a converted overlap', () => {
+    const inputs = {artW: '20', artH: '30', border: '5.64'};
+    expect(listFrames(inputs, createSettings({unit: 'cm'}))[0]).toBe('30×40');
   });
 
   test('offers a standard exact size once, in the same orientation', () => {

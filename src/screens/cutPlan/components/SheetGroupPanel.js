@@ -18,14 +18,14 @@ const MIN_STEPS_WIDTH = 140;
 
 // The wide diagram fills a panel on a 320-point screen.
 const DIAGRAM_WIDTHS = {narrow: 156, wide: 260};
-const MAX_NARROW_PIECE_COUNT = 4;
+const MAX_NARROW_CUT_COUNT = 3;
 
 const SheetGroupPanel = ({group}) => {
   const settings = useSettings();
   const {fontScale} = useWindowDimensions();
   const {title, pattern, stock} = group;
   const {pieces, steps, offcuts} = describeSheetGroup(group, settings);
-  const isNarrow = pattern.placements.length <= MAX_NARROW_PIECE_COUNT;
+  const isNarrow = pattern.cuts.length <= MAX_NARROW_CUT_COUNT;
 
   return (
     <Panel

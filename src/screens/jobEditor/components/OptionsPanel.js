@@ -37,8 +37,15 @@ const OptionFields = () => {
       {isDoubleMat && <NameField name="innerMatColor" placeholder="Optional" />}
       <FormField name="framePrice" placeholder="Optional" />
       <View>
+        <CheckRow
+          label="Ready-made frame, with all its parts"
+          isChecked={PART_FIELDS.every(name => !inputs[name])}
+          onChange={isReadyMade =>
+            PART_FIELDS.forEach(name => changeInput(name, !isReadyMade))
+          }
+        />
         <ThemedText variant="detail" color="secondaryText">
-          Untick what comes with the frame or isn't needed.
+          Or untick only what you don't need to buy.
         </ThemedText>
         {PART_FIELDS.map(name => (
           <CheckRow

@@ -9,7 +9,7 @@ import {useState} from 'react';
 import {ChoiceGroup, StatusLine} from '~components/Common';
 import Overlay from '~components/Feedback/Overlay';
 import SizeSeries from '~components/Frame/SizeSeries';
-import {setJobGeometry} from '~config/jobDraftTools';
+import {applyStandardSize} from '~config/jobDraftTools';
 import {listFrameSeries} from '~config/standardSizes';
 import {useFormContext} from '~context/FormContext';
 import useAnnouncement from '~hooks/useAnnouncement';
@@ -35,7 +35,7 @@ const StandardSizeSheet = ({onClose}) => {
   useAnnouncement(prompt);
 
   const selectSize = size => {
-    updateDraft(draft => setJobGeometry(draft, {[target]: size}, settings));
+    updateDraft(draft => applyStandardSize(draft, target, size, settings));
     if (target === 'frame' && inputs.artW === '' && inputs.artH === '') {
       const frameText = formatSizeWithUnit(size, settings);
       setPrompt(`Frame is ${frameText}. Now choose the artwork.`);

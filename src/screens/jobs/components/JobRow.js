@@ -3,7 +3,8 @@
  * Delete action, deletes it.
  *
  * Props:
- *   summary  from summarizeJob
+ *   summary       from summarizeJob
+ *   showsProject  names the job's project
  */
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
@@ -14,7 +15,7 @@ import {listJobWarnings} from '~estimate/warningSummary';
 import useJobActions from '~hooks/useJobActions';
 import SwipeToDelete from './SwipeToDelete';
 
-const JobRow = ({summary}) => {
+const JobRow = ({summary, showsProject}) => {
   const navigation = useNavigation();
   const {deleteJob} = useJobActions();
   const {job, room, geometry, frameText, openingText} = summary;
@@ -35,6 +36,9 @@ const JobRow = ({summary}) => {
             </WrapRow>
             <WrapRow style={styles.line}>
               <View style={styles.leadingText}>
+                {showsProject && job.project !== '' && (
+                  <ThemedText variant="detail">{job.project}</ThemedText>
+                )}
                 <ThemedText variant="detail" color="secondaryText">
                   Frame {frameText}
                 </ThemedText>

@@ -2,7 +2,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Settings from 'lucide-react-native/icons/settings';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   RoundButton,
   ThemedIcon,
@@ -17,17 +17,7 @@ import useTotals from '~hooks/useTotals';
 import {formatMoney} from '~utils/money';
 import {formatCount, joinParts} from '~utils/text';
 import AppMark from './AppMark';
-
-const Figure = ({label, value, color = 'onHeader'}) => (
-  <View accessible style={styles.shrinking}>
-    <ThemedText variant="detail" color="onHeaderSecondary">
-      {label}
-    </ThemedText>
-    <ThemedText variant="figure" color={color}>
-      {value}
-    </ThemedText>
-  </View>
-);
+import HeaderFigure from './HeaderFigure';
 
 const JobsHeader = () => {
   const navigation = useNavigation();
@@ -50,13 +40,13 @@ const JobsHeader = () => {
         />
       }>
       <WrapRow style={styles.figures}>
-        <Figure label="Frames" value={totals.frameCount} />
-        <Figure
+        <HeaderFigure label="Frames" value={totals.frameCount} />
+        <HeaderFigure
           label="Estimated cost"
           value={formatMoney(totals.cost, settings.currency)}
         />
         {totals.extraSheetsText ? (
-          <Figure
+          <HeaderFigure
             label="To buy"
             value={describeBuyCost(totals, settings)}
             color="onHeaderAccent"
@@ -71,7 +61,7 @@ const JobsHeader = () => {
           <ThemedText
             variant="detail"
             color="onHeaderSecondary"
-            style={styles.shrinking}>
+            style={styles.planText}>
             {describePlanOutcome(totals)}
           </ThemedText>
           <ThemedIcon icon={ChevronRight} color="onHeader" size={16} />
@@ -83,7 +73,7 @@ const JobsHeader = () => {
 
 const styles = StyleSheet.create({
   figures: {columnGap: 22, marginTop: 4},
-  shrinking: {flexShrink: 1},
+  planText: {flexShrink: 1},
   planLink: {
     alignItems: 'center',
     flexDirection: 'row',
