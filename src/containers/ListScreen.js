@@ -5,7 +5,7 @@
  * Props:
  *   header            a ScreenHeader
  *   beforeItems, afterItems  content that scrolls with the items
- *   items, getItemKey, renderItem
+ *   items, getItemKey, renderItem, onEndReached
  *   itemGap           the space above each item
  *   initialItemCount  about as many items as fill one screen
  *   footerNote, footerButtons, footerAvoidsKeyboard  as in ScreenFooter
@@ -41,6 +41,7 @@ const ListScreen = ({
   renderItem,
   itemGap = SECTION_GAP,
   initialItemCount,
+  onEndReached,
   footerNote,
   footerButtons,
   footerAvoidsKeyboard = false,
@@ -87,6 +88,7 @@ const ListScreen = ({
         }
         initialNumToRender={initialItemCount}
         maxToRenderPerBatch={initialItemCount}
+        onEndReached={onEndReached}
         windowSize={3}
         removeClippedSubviews={false}
         tabIndex={0}

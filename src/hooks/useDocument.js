@@ -6,25 +6,42 @@ import useTotals from './useTotals';
 
 // More than a phone screen of monospaced text.
 const BLOCK_LENGTH = 2000;
+const INITIAL_PREVIEW_LENGTH = 4 * BLOCK_LENGTH;
 
 /**
- * Returns the `text` of `documentType`, dated when the screen opened, and the
- * same text as `blocks` for a virtualized preview.
+ * Provides `documentType`, dated when the screen opened. `blocks` holds the
+ * start of a long text until `extendPreview()` is called; `getParts(maxLength)`
+ * always returns all of it.
  */
 const useDocument = documentType => {
   const format = useSettings();
   const {totals, projectName} = useTotals();
   const [date] = useState(() => new Date());
+  const [extendedType, setExtendedType] = useState(null);
 
-  const text = buildDocument(documentType, totals, {format, date, projectName});
-  const blocks = splitText(text, BLOCK_LENGTH).map((part, index, parts) => ({
+  const buildText = previewLength =>
+    buildDocument(documentType, totals, {
+      format,
+      date,
+      projectName,
+      previewLength,
+    });
+
+  const preview = buildText(
+    extendedType === documentType ? Infinity : INITIAL_PREVIEW_LENGTH,
+  );
+  const blocks = splitText(preview, BLOCK_LENGTH).map((text, index, parts) => ({
     key: `${documentType}:${index}`,
-    text: part,
+    text,
     isFirst: index === 0,
     isLast: index === parts.length - 1,
   }));
 
-  return {text, blocks};
+  return {
+    blocks,
+    extendPreview: () => setExtendedType(documentType),
+    getParts: maxLength => splitText(buildText(Infinity), maxLength),
+  };
 };
 
 export default useDocument;

@@ -58,3 +58,15 @@ test('a table past the share limit is offered in parts with headers', async () =
     [{message: expect.stringMatching(/^Room\t.*\r?\nHall\t.*$/)}],
   ]);
 });
+
+test('Copy writes a long document whole although its preview is partial', async () => {
+  const jobs = Array.from({length: 60}, () =>
+    createJob({note: 'n'.repeat(200)}),
+  );
+  const {clipboard} = await launchWithJobs(jobs);
+  await pressControl('Receipt');
+  await pressControl('Cut list', 'tab');
+  await pressControl('Copy');
+  expect(clipboard.text.match(/outer size/g)).toHaveLength(60);
+  expect(clipboard.text).toMatch(/shop requirements\.$/);
+});

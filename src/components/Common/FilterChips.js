@@ -14,8 +14,22 @@ import Chip from './Chip';
 
 const MAX_CHIP_WIDTH_RATIO = 0.78;
 
-const FilterChips = ({label, chips, allBadge, chosenKey, onChange}) => {
+const FilterChip = ({chip: {key, label, badge}, isSelected, onChange}) => {
   const {width} = useWindowDimensions();
+  return (
+    <View style={{maxWidth: MAX_CHIP_WIDTH_RATIO * width}}>
+      <Chip
+        label={label}
+        badge={badge}
+        role="radio"
+        isSelected={isSelected}
+        onPress={() => onChange(key)}
+      />
+    </View>
+  );
+};
+
+const FilterChips = ({label, chips, allBadge, chosenKey, onChange}) => {
   const listRef = useRef(null);
   const allChips = [{key: null, label: 'All', badge: allBadge}, ...chips];
   const chosenIndex = allChips.findIndex(({key}) => key === chosenKey);
@@ -45,15 +59,11 @@ const FilterChips = ({label, chips, allBadge, chosenKey, onChange}) => {
       data={allChips}
       keyExtractor={({key}) => JSON.stringify(key)}
       renderItem={({item}) => (
-        <View style={{maxWidth: MAX_CHIP_WIDTH_RATIO * width}}>
-          <Chip
-            label={item.label}
-            badge={item.badge}
-            role="radio"
-            isSelected={item.key === chosenKey}
-            onPress={() => onChange(item.key)}
-          />
-        </View>
+        <FilterChip
+          chip={item}
+          isSelected={item.key === chosenKey}
+          onChange={onChange}
+        />
       )}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

@@ -50,16 +50,16 @@ const Overlay = ({title, variant = 'sheet', onClose, children}) => {
       animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}>
-      <Pressable
-        accessible={false}
-        focusable={false}
-        tabIndex={-1}
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, {backgroundColor: palette.backdrop}]}
-      />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, isSheet && styles.sheetContainer]}>
+        <Pressable
+          accessible={false}
+          focusable={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, {backgroundColor: palette.backdrop}]}
+        />
         <View
           onAccessibilityEscape={onClose}
           style={[
@@ -95,7 +95,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flex: 1,
     justifyContent: 'center',
-    pointerEvents: 'box-none',
   },
   sheetContainer: {justifyContent: 'flex-end'},
   panel: {flexShrink: 1, gap: SECTION_GAP, padding: PAGE_MARGIN},

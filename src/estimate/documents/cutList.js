@@ -69,26 +69,27 @@ const listStockLines = (stock, format) => [
   ),
 ];
 
-const listPlanSections = (totals, format) => {
-  if (!totals.isPlanned) {
-    return [[PLANNING_TEXT]];
+/** A generator, so that a preview does not describe every sheet. */
+function* generateSections(totals, {format, projectName}) {
+  for (const summary of totals.summaries) {
+    yield listJobLines(summary, format, !projectName);
   }
-  return totals.materialTotals
-    .flatMap(({stocks}) => stocks)
-    .flatMap(stock => [
-      listStockLines(stock, format),
-      ...listSheetGroups(stock).map(group => listSheetLines(group, format)),
-    ]);
-};
+  if (!totals.isPlanned) {
+    yield [PLANNING_TEXT];
+    return;
+  }
+  yield [totals.stocks.length > 0 && CUT_LEGEND];
+  for (const stock of totals.materialTotals.flatMap(({stocks}) => stocks)) {
+    yield listStockLines(stock, format);
+    for (const group of listSheetGroups(stock)) {
+      yield listSheetLines(group, format);
+    }
+  }
+}
 
-export const buildCutList = (totals, {format, date, projectName}) =>
+export const buildCutList = (totals, options) =>
   composeDocument(
-    {title: 'Fourply cut list', date, unit: format.unit, projectName},
-    [
-      ...totals.summaries.map(summary =>
-        listJobLines(summary, format, !projectName),
-      ),
-      [totals.stocks.length > 0 && CUT_LEGEND],
-      ...listPlanSections(totals, format),
-    ],
+    'Fourply cut list',
+    options,
+    generateSections(totals, options),
   );

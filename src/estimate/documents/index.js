@@ -16,7 +16,7 @@ const BUILDERS = {
 
 /**
  * Returns the text that is previewed, copied and shared. `options` is
- * `{format, date, projectName}`.
+ * `{format, date, projectName?, previewLength?}`.
  */
 export const buildDocument = (documentType, totals, options) =>
   BUILDERS[documentType](totals, options);

@@ -36,8 +36,8 @@ const listKitLines = ({count, packCount, kitsPerPack}) =>
 const createSection = (heading, lines) =>
   lines.length > 0 ? [heading, ...lines] : [];
 
-export const buildOrder = (totals, {format, date}) =>
-  composeDocument({title: 'Fourply materials order', date, unit: format.unit}, [
+export const buildOrder = (totals, {format, date, previewLength}) =>
+  composeDocument('Fourply materials order', {format, date, previewLength}, [
     createSection(
       'Frames',
       groupByFrameSize(totals.summaries).map(

@@ -40,23 +40,22 @@ const formatBuyLine = (totals, format) => {
 };
 
 /** `totals` comes from computePurchase, or from computeTotals while planning. */
-export const buildReceipt = (totals, {format, date, projectName}) =>
-  composeDocument(
-    {title: 'Fourply materials estimate', date, unit: format.unit, projectName},
+export const buildReceipt = (totals, options) => {
+  const {format} = options;
+  return composeDocument('Fourply materials estimate', options, [
+    totals.summaries.map(item => `${item.room} · ${describeJob(item)}`),
     [
-      totals.summaries.map(item => `${item.room} · ${describeJob(item)}`),
-      [
-        `Mount mix: ${describeMountMix(totals)}`,
-        `Mat area: ${describeMatArea(totals, format)}`,
-        ...listCostLines(totals, format).map(formatCostLine),
-        `Total: ${formatMoney(totals.cost, format.currency)}`,
-        formatBuyLine(totals, format),
-      ],
-      [
-        `Waste: ${totals.wastePct}%`,
-        ...totals.warnings,
-        totals.hasOversize &&
-          '! marks an unreliable count: a piece is larger than its sheet.',
-      ],
+      `Mount mix: ${describeMountMix(totals)}`,
+      `Mat area: ${describeMatArea(totals, format)}`,
+      ...listCostLines(totals, format).map(formatCostLine),
+      `Total: ${formatMoney(totals.cost, format.currency)}`,
+      formatBuyLine(totals, format),
     ],
-  );
+    [
+      `Waste: ${totals.wastePct}%`,
+      ...totals.warnings,
+      totals.hasOversize &&
+        '! marks an unreliable count: a piece is larger than its sheet.',
+    ],
+  ]);
+};

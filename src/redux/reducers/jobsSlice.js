@@ -6,7 +6,7 @@
  * Reducers read through original(), because iterating an Immer draft creates a
  * proxy for each of up to 500 jobs.
  */
-import {createSlice, original} from '@reduxjs/toolkit';
+import {createSlice, lruMemoize, original} from '@reduxjs/toolkit';
 import {MAX_JOB_COUNT} from '~config/limits';
 import {JOB_LENGTH_FIELDS} from '~estimate/geometry';
 import {convertRecord} from '~utils/recordLengths';
@@ -17,6 +17,13 @@ export const createJobsState = items => ({items, deleted: [], addedIds: []});
 /** A deleted job counts toward the limit until its Undo expires. */
 export const getRemainingCapacity = ({items, deleted}) =>
   MAX_JOB_COUNT - items.length - deleted.length;
+
+const convertJob = (job, unit) => convertRecord(job, JOB_LENGTH_FIELDS, unit);
+
+// Memoized because commitAction reduces an action twice: to store it, then to apply it.
+const convertJobs = lruMemoize((jobs, unit) =>
+  jobs.map(job => convertJob(job, unit)),
+);
 
 const jobsSlice = createSlice({
   name: 'jobs',
@@ -101,10 +108,9 @@ const jobsSlice = createSlice({
   extraReducers: builder => {
     builder.addCase(switchUnit, (state, {payload: unit}) => {
       const {items, deleted} = original(state);
-      const convertJob = job => convertRecord(job, JOB_LENGTH_FIELDS, unit);
-      state.items = items.map(convertJob);
+      state.items = convertJobs(items, unit);
       state.deleted = deleted.map(({job, index}) => ({
-        job: convertJob(job),
+        job: convertJob(job, unit),
         index,
       }));
     });

@@ -55,6 +55,26 @@ const JobEditor = ({jobId, isNewCopy}) => {
     />
   );
 
+  // As one element it is memoized, so a keystroke does not render the scroll view.
+  const panels = (
+    <>
+      <RoomPanel />
+      <OpeningPreview />
+      <SizesPanel />
+      <DetailsPanel />
+      <OptionsPanel />
+      {job && (
+        <JobActionRow
+          isDone={job.isDone}
+          canToggleDone={isValid}
+          deleteLabel="Delete"
+          onToggleDone={toggleDone}
+          onDelete={deleteJob}
+        />
+      )}
+    </>
+  );
+
   return (
     <FormScreen
       header={header}
@@ -72,20 +92,7 @@ const JobEditor = ({jobId, isNewCopy}) => {
           />
         </>
       }>
-      <RoomPanel />
-      <OpeningPreview />
-      <SizesPanel />
-      <DetailsPanel />
-      <OptionsPanel />
-      {job && (
-        <JobActionRow
-          isDone={job.isDone}
-          canToggleDone={isValid}
-          deleteLabel="Delete"
-          onToggleDone={toggleDone}
-          onDelete={deleteJob}
-        />
-      )}
+      {panels}
     </FormScreen>
   );
 };

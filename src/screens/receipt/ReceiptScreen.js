@@ -6,7 +6,6 @@ import ListScreen from '~containers/ListScreen';
 import {DOCUMENT_LABELS} from '~estimate/documents';
 import useDocument from '~hooks/useDocument';
 import useTotals from '~hooks/useTotals';
-import {splitText} from '~utils/splitText';
 import DocumentBlock from './components/DocumentBlock';
 import ReceiptHeader from './components/ReceiptHeader';
 import TotalsTable from './components/TotalsTable';
@@ -39,7 +38,7 @@ const EmptyReceipt = ({doneJobCount}) => (
 const ReceiptScreen = () => {
   const {totals, doneJobCount} = useTotals();
   const [documentType, setDocumentType] = useState('receipt');
-  const {text, blocks} = useDocument(documentType);
+  const {blocks, extendPreview, getParts} = useDocument(documentType);
   if (totals.summaries.length === 0) {
     return <EmptyReceipt doneJobCount={doneJobCount} />;
   }
@@ -69,6 +68,7 @@ const ReceiptScreen = () => {
       items={blocks}
       getItemKey={getBlockKey}
       renderItem={renderBlock}
+      onEndReached={extendPreview}
       itemGap={0}
       initialItemCount={1}
       afterItems={
@@ -81,7 +81,7 @@ const ReceiptScreen = () => {
       }
       footerButtons={
         <ExportButtons
-          getParts={maxLength => splitText(text, maxLength)}
+          getParts={getParts}
           copyVariant="primary"
           disabled={!totals.isPlanned}
         />
