@@ -10,8 +10,7 @@
  *   initialItemCount  about as many items as fill one screen
  *   footerNote, footerButtons, footerAvoidsKeyboard  as in ScreenFooter
  */
-import {useIsFocused} from '@react-navigation/native';
-import {memo, useDeferredValue} from 'react';
+import {memo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -47,9 +46,6 @@ const ListScreen = ({
   footerAvoidsKeyboard = false,
 }) => {
   const isShortWindow = useIsShortWindow();
-  // A covered list updates at low priority, after the screen above it.
-  const isFocused = useIsFocused();
-  const deferredItems = useDeferredValue(items);
   const {bottom} = useSafeAreaInsets();
   const paddingBottom = PAGE_MARGIN + (footerButtons ? 0 : bottom);
   return (
@@ -66,7 +62,7 @@ const ListScreen = ({
       }>
       <FlatList
         renderScrollComponent={renderScrollView}
-        data={isFocused ? items : deferredItems}
+        data={items}
         keyExtractor={getItemKey}
         renderItem={({item}) => (
           <ListItem item={item} gap={itemGap} renderItem={renderItem} />

@@ -1,8 +1,9 @@
 import {useDeferredValue, useState} from 'react';
-import {useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 import {JOB_LIMIT_MESSAGE, MAX_JOB_COUNT} from '~config/limits';
-import {selectJobRows} from '~redux/selectors/jobList';
+import {selectJobRows, selectSearchTexts} from '~redux/selectors/jobList';
 import {selectJobCapacity, selectJobCount} from '~redux/selectors/worksheet';
+import useScreenSelector from './useScreenSelector';
 
 const MIN_SEARCHABLE_JOB_COUNT = 10;
 
@@ -10,9 +11,12 @@ const PENDING_UNDO_MESSAGE = `The limit is ${MAX_JOB_COUNT} jobs. A deleted job 
 
 /** Returns the rows of the Jobs screen, its search and its limit note. */
 const useJobList = screenRowCount => {
+  const store = useStore();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const matches = useSelector(state => selectJobRows(state, deferredQuery));
+  const matches = useScreenSelector(state =>
+    selectJobRows(state, deferredQuery),
+  );
   // A new query renders one screen of rows first, and the others afterwards.
   const isQuerySettled = useDeferredValue(deferredQuery) === deferredQuery;
   const jobCount = useSelector(selectJobCount);
@@ -29,6 +33,7 @@ const useJobList = screenRowCount => {
     matchCount: deferredQuery === '' ? null : matches.length,
     query,
     setQuery,
+    prepareSearch: () => selectSearchTexts(store.getState()),
   };
 };
 

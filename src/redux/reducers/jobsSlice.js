@@ -22,7 +22,8 @@ const convertJob = (job, unit) => convertRecord(job, JOB_LENGTH_FIELDS, unit);
 
 // Memoized because commitAction reduces an action twice: to store it, then to apply it.
 const convertJobs = lruMemoize((jobs, unit) =>
-  jobs.map(job => convertJob(job, unit)),
+  // Immer does not traverse a frozen array.
+  Object.freeze(jobs.map(job => convertJob(job, unit))),
 );
 
 const jobsSlice = createSlice({

@@ -3,7 +3,11 @@ import {createEstimateContext, summarizeJob} from '~estimate/jobSummary';
 import {createPlanRequest} from '~estimate/planRequest';
 import {computePurchase} from '~estimate/purchase';
 import {computeTotals} from '~estimate/totals';
-import {selectScopedJobs} from './projects';
+import {
+  selectChosenProject,
+  selectProjects,
+  selectScopedJobs,
+} from './projects';
 import {selectMaterials, selectSettings} from './worksheet';
 
 const selectEstimateContext = createSelector(
@@ -46,4 +50,15 @@ export const selectTotals = createSelector(
     const plans = requests.map(({key}) => planCache[key]);
     return plans.every(Boolean) ? computePurchase(totals, plans) : totals;
   },
+);
+
+/** The totals together with a description of the jobs that they cover. */
+export const selectScopedTotals = createSelector(
+  [selectTotals, selectChosenProject, selectProjects, selectScopedJobs],
+  (totals, project, projects, jobs) => ({
+    totals,
+    projectName: project?.name,
+    scopeLabel: project?.name ?? (projects.length > 0 ? 'All projects' : ''),
+    doneJobCount: jobs.length - totals.summaries.length,
+  }),
 );

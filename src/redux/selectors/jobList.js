@@ -13,14 +13,25 @@ const selectOrderedSummaries = createSelector(
   ],
 );
 
-/** The rows that match `query`, with done jobs last. */
-export const selectJobRows = createSelector(
-  [selectOrderedSummaries, selectSettings, (state, query) => query],
-  (summaries, settings, query) => {
+export const selectSearchTexts = createSelector(
+  [selectOrderedSummaries, selectSettings],
+  (summaries, settings) =>
+    summaries.map(summary => getSearchText(summary, settings)),
+);
+
+const selectMatchingRows = createSelector(
+  [selectOrderedSummaries, selectSearchTexts, (state, query) => query],
+  (summaries, texts, query) => {
     const terms = parseSearchQuery(query);
-    return summaries.filter(summary =>
-      terms.every(term => getSearchText(summary, settings).includes(term)),
+    return summaries.filter((_, index) =>
+      terms.every(term => texts[index].includes(term)),
     );
   },
   {memoize: lruMemoize, argsMemoize: lruMemoize},
 );
+
+/** The rows that match `query`, with done jobs last. */
+export const selectJobRows = (state, query) =>
+  query === ''
+    ? selectOrderedSummaries(state)
+    : selectMatchingRows(state, query);

@@ -11,43 +11,32 @@ const SLICE_DURATION_MS = 6;
 
 const IDLE_OPTIONS = {timeout: 16};
 
+/** Runs `generator` until `deadline`. Returns its result, or null if unfinished. */
+const advanceGenerator = (generator, deadline) => {
+  while (performance.now() < deadline) {
+    const {done, value} = generator.next();
+    if (done) {
+      return value;
+    }
+  }
+  return null;
+};
+
 /** Keeps `store`'s plan cache complete. Returns a function that stops it. */
 export const startPlanScheduler = store => {
-  // Unfinished generators and finished, undispatched plans, by request key.
+  // Running generators and finished, undispatched plans, by request key.
   let generators = new Map();
   let finishedPlans = {};
-  let requests = null;
   let idleHandle = null;
 
-  const runSlice = () => {
-    const deadline = performance.now() + SLICE_DURATION_MS;
-    for (const [key, generator] of generators) {
-      let step;
-      do {
-        if (performance.now() >= deadline) {
-          idleHandle = requestIdleCallback(runSlice, IDLE_OPTIONS);
-          return;
-        }
-        step = generator.next();
-      } while (!step.done);
-      // Immer does not traverse a frozen object.
-      finishedPlans[key] = Object.freeze(step.value);
-      generators.delete(key);
-    }
-    const plans = finishedPlans;
-    finishedPlans = {};
-    idleHandle = null;
-    store.dispatch(
-      cachePlans({plans, activeKeys: requests.map(({key}) => key)}),
-    );
+  const scheduleSlice = () => {
+    idleHandle ??= requestIdleCallback(runSlice, IDLE_OPTIONS);
   };
 
-  const updateGenerators = () => {
+  const runSlice = () => {
+    idleHandle = null;
     const state = store.getState();
-    if (selectPlanRequests(state) === requests) {
-      return;
-    }
-    requests = selectPlanRequests(state);
+    const requests = selectPlanRequests(state);
     generators = new Map(
       requests
         .filter(({key}) => !state.plans[key] && !finishedPlans[key])
@@ -56,13 +45,26 @@ export const startPlanScheduler = store => {
           generators.get(key) ?? planCutsIncrementally(request),
         ]),
     );
-    if (generators.size > 0 && idleHandle === null) {
-      idleHandle = requestIdleCallback(runSlice, IDLE_OPTIONS);
+    const deadline = performance.now() + SLICE_DURATION_MS;
+    for (const [key, generator] of generators) {
+      const plan = advanceGenerator(generator, deadline);
+      if (!plan) {
+        scheduleSlice();
+        return;
+      }
+      // Immer does not traverse a frozen object.
+      finishedPlans[key] = Object.freeze(plan);
+    }
+    if (Object.keys(finishedPlans).length > 0) {
+      const activeKeys = requests.map(({key}) => key);
+      store.dispatch(cachePlans({plans: finishedPlans, activeKeys}));
+      finishedPlans = {};
+      generators.clear();
     }
   };
 
-  const unsubscribe = store.subscribe(updateGenerators);
-  updateGenerators();
+  const unsubscribe = store.subscribe(scheduleSlice);
+  scheduleSlice();
   return () => {
     unsubscribe();
     if (idleHandle !== null) {

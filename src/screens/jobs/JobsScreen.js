@@ -22,8 +22,16 @@ const MIN_WIDTH_FOR_ICONS = 380;
 const getRowKey = summary => summary.job.id;
 
 const JobsScreen = ({navigation}) => {
-  const {rows, hasJobs, limitNote, isSearchable, matchCount, query, setQuery} =
-    useJobList(SCREEN_ROW_COUNT);
+  const {
+    rows,
+    hasJobs,
+    limitNote,
+    isSearchable,
+    matchCount,
+    query,
+    setQuery,
+    prepareSearch,
+  } = useJobList(SCREEN_ROW_COUNT);
 
   const showsIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const {projects, chosenProject} = useProjects();
@@ -56,6 +64,7 @@ const JobsScreen = ({navigation}) => {
                 query={query}
                 matchCount={matchCount}
                 onChange={setQuery}
+                onFocus={prepareSearch}
               />
             )}
             {!hasJobs && <NoJobsMessage>{addJobButton}</NoJobsMessage>}

@@ -5,12 +5,13 @@
  *   query
  *   matchCount  null until a query has been applied
  *   onChange    (query) => void
+ *   onFocus     builds the search index while the keyboard opens
  */
 import X from 'lucide-react-native/icons/x';
 import {RoundButton, TextField} from '~components/Common';
 import {formatCount} from '~utils/text';
 
-const JobSearch = ({query, matchCount, onChange}) => (
+const JobSearch = ({query, matchCount, onChange, onFocus}) => (
   <TextField
     label="Search jobs"
     hidesLabel
@@ -30,6 +31,7 @@ const JobSearch = ({query, matchCount, onChange}) => (
     autoCorrect={false}
     returnKeyType="search"
     onChangeText={onChange}
+    onFocus={onFocus}
   />
 );
 
