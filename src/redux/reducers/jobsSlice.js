@@ -12,7 +12,14 @@ import {JOB_LENGTH_FIELDS} from '~estimate/geometry';
 import {convertRecord} from '~utils/recordLengths';
 import {switchUnit} from './settingsSlice';
 
-export const createJobsState = items => ({items, deleted: [], addedIds: []});
+/** Immer deep-freezes new objects, but skips one that is already frozen. */
+const freezeJobs = jobs => jobs.map(job => Object.freeze(job));
+
+export const createJobsState = jobs => ({
+  items: freezeJobs(jobs),
+  deleted: [],
+  addedIds: [],
+});
 
 /** A deleted job counts toward the limit until its Undo expires. */
 export const getRemainingCapacity = ({items, deleted}) =>
@@ -22,8 +29,7 @@ const convertJob = (job, unit) => convertRecord(job, JOB_LENGTH_FIELDS, unit);
 
 // Memoized because commitAction reduces an action twice: to store it, then to apply it.
 const convertJobs = lruMemoize((jobs, unit) =>
-  // Immer does not traverse a frozen array.
-  Object.freeze(jobs.map(job => convertJob(job, unit))),
+  freezeJobs(jobs.map(job => convertJob(job, unit))),
 );
 
 const jobsSlice = createSlice({
@@ -46,7 +52,7 @@ const jobsSlice = createSlice({
       const existingIds = new Set(items.map(({id}) => id));
       const added = jobs.filter(({id}) => !existingIds.has(id));
       if (added.length > 0 && added.length <= getRemainingCapacity(state)) {
-        state.items = [...items, ...added];
+        state.items = [...items, ...freezeJobs(added)];
         state.addedIds = added.map(({id}) => id);
       }
     },

@@ -9,7 +9,9 @@ import {selectPlanRequests} from '../selectors/estimate';
 // The clock decides only when a slice ends; the plan does not depend on it.
 const SLICE_DURATION_MS = 6;
 
-const IDLE_OPTIONS = {timeout: 16};
+// The longer timeout lets the render caused by a state change finish first.
+const FIRST_SLICE_TIMEOUT_MS = 300;
+const NEXT_SLICE_TIMEOUT_MS = 16;
 
 /** Runs `generator` until `deadline`. Returns its result, or null if unfinished. */
 const advanceGenerator = (generator, deadline) => {
@@ -29,8 +31,8 @@ export const startPlanScheduler = store => {
   let finishedPlans = {};
   let idleHandle = null;
 
-  const scheduleSlice = () => {
-    idleHandle ??= requestIdleCallback(runSlice, IDLE_OPTIONS);
+  const scheduleSlice = (timeout = FIRST_SLICE_TIMEOUT_MS) => {
+    idleHandle ??= requestIdleCallback(runSlice, {timeout});
   };
 
   const runSlice = () => {
@@ -49,7 +51,7 @@ export const startPlanScheduler = store => {
     for (const [key, generator] of generators) {
       const plan = advanceGenerator(generator, deadline);
       if (!plan) {
-        scheduleSlice();
+        scheduleSlice(NEXT_SLICE_TIMEOUT_MS);
         return;
       }
       // Immer does not traverse a frozen object.
