@@ -11,7 +11,7 @@
  *   footerNote, footerButtons, footerAvoidsKeyboard  as in ScreenFooter
  */
 import {memo} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, Keyboard, StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import useIsShortWindow from '~hooks/useIsShortWindow';
@@ -88,7 +88,7 @@ const ListScreen = ({
         windowSize={3}
         removeClippedSubviews={false}
         tabIndex={0}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{paddingBottom}}
       />

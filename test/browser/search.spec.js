@@ -56,3 +56,19 @@ test('Clear brings the other rows back', async ({page}) => {
 
   await expect(getJobRow(page, 'Hall 1')).toBeVisible();
 });
+
+test('the field keeps focus when the list scrolls without a drag', async ({
+  page,
+}) => {
+  await searchJobs(page, 'hall');
+
+  await getJobRow(page, 'Hall 5').evaluate(
+    row =>
+      new Promise(resolve => {
+        document.addEventListener('scrollend', resolve, {capture: true});
+        row.scrollIntoView();
+      }),
+  );
+
+  await expect(getField(page, 'Search jobs')).toBeFocused();
+});
