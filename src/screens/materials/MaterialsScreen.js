@@ -2,7 +2,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {ActionButton, Panel} from '~components/Common';
 import ChoiceField from '~components/Form/ChoiceField';
 import FieldPair from '~components/Form/FieldPair';
-import FormField from '~components/Form/FormField';
+import FieldInput from '~components/Form/FieldInput';
 import {MATERIALS_FORM} from '~config/materialsForm';
 import FormScreen from '~containers/FormScreen';
 import ScreenHeader from '~containers/ScreenHeader';
@@ -46,13 +46,13 @@ const MaterialsScreen = () => {
       </SheetPanel>
       <Panel title="Hanging kits">
         <FieldPair>
-          <FormField name="kitsPerPack" />
-          <FormField name="packPrice" />
+          <FieldInput name="kitsPerPack" />
+          <FieldInput name="packPrice" />
         </FieldPair>
-        <FormField name="kitsPerFrame" />
+        <FieldInput name="kitsPerFrame" />
       </Panel>
       <Panel>
-        <FormField
+        <FieldInput
           name="wastePct"
           hint="Added to the area of mat board, backing and glazing."
         />

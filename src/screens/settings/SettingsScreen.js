@@ -1,9 +1,9 @@
 import {Panel} from '~components/Common';
 import ChoiceField from '~components/Form/ChoiceField';
-import FormField from '~components/Form/FormField';
+import FieldInput from '~components/Form/FieldInput';
 import FormScreen from '~containers/FormScreen';
 import ScreenHeader from '~containers/ScreenHeader';
-import useSettingsForm from '~hooks/useSettingsForm';
+import useAppSettingsForm from '~hooks/useAppSettingsForm';
 import AboutPanel from './components/AboutPanel';
 import JobDataPanel from './components/JobDataPanel';
 import UnreadableDataPanel from './components/UnreadableDataPanel';
@@ -11,7 +11,7 @@ import UnreadableDataPanel from './components/UnreadableDataPanel';
 const FIELD_ORDER = ['overlap', 'currency'];
 
 const SettingsScreen = () => {
-  const {form, saveValues, chooseUnit} = useSettingsForm();
+  const {form, saveValues, chooseUnit} = useAppSettingsForm();
   return (
     <FormScreen
       header={<ScreenHeader title="Settings" />}
@@ -26,13 +26,13 @@ const SettingsScreen = () => {
             onChange={inchFormat => saveValues({inchFormat})}
           />
         )}
-        <FormField
+        <FieldInput
           name="overlap"
           hint="How far the mat covers the artwork on each side. A job with less gets a warning."
         />
       </Panel>
       <Panel title="Display">
-        <FormField name="currency" />
+        <FieldInput name="currency" />
         <ChoiceField name="theme" onChange={theme => saveValues({theme})} />
       </Panel>
       <JobDataPanel />

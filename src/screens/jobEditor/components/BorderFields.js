@@ -6,7 +6,7 @@ import {
   WrapRow,
 } from '~components/Common';
 import FieldPair from '~components/Form/FieldPair';
-import FormField from '~components/Form/FormField';
+import FieldInput from '~components/Form/FieldInput';
 import {useFormContext} from '~context/FormContext';
 import useMatFitting from '~hooks/useMatFitting';
 import {formatSize} from '~utils/formatLength';
@@ -24,7 +24,7 @@ const BorderFields = () => {
   return (
     <>
       <FieldPair>
-        <FormField
+        <FieldInput
           name="border"
           hint={joinParts([
             isDoubleMat ? `${sides}, inner mat` : sides,
@@ -32,7 +32,7 @@ const BorderFields = () => {
           ])}
         />
         {isDoubleMat && (
-          <FormField name="reveal" hint="The inner mat that shows" />
+          <FieldInput name="reveal" hint="The inner mat that shows" />
         )}
       </FieldPair>
       <DraftWarnings />
@@ -45,10 +45,10 @@ const BorderFields = () => {
         title="Top and bottom borders"
         shouldExpand={isUneven || 'bottomWeight' in errors}>
         <FieldPair>
-          <FormField name="borderTop" placeholder={inputs.border} />
-          <FormField name="borderBottom" placeholder={inputs.border} />
+          <FieldInput name="borderTop" placeholder={inputs.border} />
+          <FieldInput name="borderBottom" placeholder={inputs.border} />
         </FieldPair>
-        <FormField
+        <FieldInput
           name="bottomWeight"
           placeholder="0"
           hint="How much deeper the bottom is than the top. The opening keeps its size."

@@ -2,7 +2,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {Panel, RoundButton} from '~components/Common';
-import FormField from '~components/Form/FormField';
+import FieldInput from '~components/Form/FieldInput';
 import {MAX_QUANTITY} from '~config/limits';
 import {useFormContext} from '~context/FormContext';
 
@@ -29,8 +29,8 @@ const QuantityStepper = () => {
 
 const DetailsPanel = () => (
   <Panel>
-    <FormField name="quantity" accessory={<QuantityStepper />} />
-    <FormField name="note" placeholder="Optional" multiline />
+    <FieldInput name="quantity" accessory={<QuantityStepper />} />
+    <FieldInput name="note" placeholder="Optional" multiline />
   </Panel>
 );
 

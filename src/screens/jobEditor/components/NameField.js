@@ -6,7 +6,7 @@
  *   placeholder, hint
  */
 import {Chip, ScrollRow} from '~components/Common';
-import FormField from '~components/Form/FormField';
+import FieldInput from '~components/Form/FieldInput';
 import {useFormContext} from '~context/FormContext';
 import {useNameSuggestions} from '~hooks/useSuggestions';
 import {toSingleLine} from '~utils/text';
@@ -25,7 +25,7 @@ const NameField = ({name, placeholder, hint}) => {
   const suggestions = useNameSuggestions(SOURCE_FIELDS[name], inputs[name]);
   return (
     <>
-      <FormField name={name} placeholder={placeholder} hint={hint} />
+      <FieldInput name={name} placeholder={placeholder} hint={hint} />
       {suggestions.length > 0 && (
         <ScrollRow role="group" aria-label="Suggestions">
           {suggestions.map(suggestion => (

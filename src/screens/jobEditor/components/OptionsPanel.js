@@ -1,7 +1,7 @@
 /** OptionsPanel: project, mat colours, frame price and needed parts, collapsed by default. */
 import {View} from 'react-native';
 import {CheckRow, Disclosure, Panel, ThemedText} from '~components/Common';
-import FormField from '~components/Form/FormField';
+import FieldInput from '~components/Form/FieldInput';
 import {useFormContext} from '~context/FormContext';
 import {hasMat} from '~estimate/mountStyles';
 import {joinParts} from '~utils/text';
@@ -35,7 +35,7 @@ const OptionFields = () => {
         />
       )}
       {isDoubleMat && <NameField name="innerMatColor" placeholder="Optional" />}
-      <FormField name="framePrice" placeholder="Optional" />
+      <FieldInput name="framePrice" placeholder="Optional" />
       <View>
         <CheckRow
           label="Ready-made frame, with all its parts"

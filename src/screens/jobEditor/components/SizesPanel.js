@@ -3,7 +3,7 @@ import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import {useState} from 'react';
 import {Chip, Panel, RoundButton} from '~components/Common';
 import FieldPair from '~components/Form/FieldPair';
-import FormField from '~components/Form/FormField';
+import FieldInput from '~components/Form/FieldInput';
 import {rotateJobDraft} from '~config/jobDraftTools';
 import {useFormContext} from '~context/FormContext';
 import {hasMat} from '~estimate/mountStyles';
@@ -30,12 +30,12 @@ const SizesPanel = () => {
         </>
       }>
       <FieldPair>
-        <FormField name="frameW" />
-        <FormField name="frameH" />
+        <FieldInput name="frameW" />
+        <FieldInput name="frameH" />
       </FieldPair>
       <FieldPair>
-        <FormField name="artW" />
-        <FormField name="artH" />
+        <FieldInput name="artW" />
+        <FieldInput name="artH" />
       </FieldPair>
       {hasMat(inputs.mountStyle) ? <BorderFields /> : <DraftWarnings />}
       {isSheetOpen && (

@@ -10,7 +10,7 @@ import {useState} from 'react';
 import {Chip, Disclosure, Panel} from '~components/Common';
 import Overlay from '~components/Feedback/Overlay';
 import FieldPair from '~components/Form/FieldPair';
-import FormField from '~components/Form/FormField';
+import FieldInput from '~components/Form/FieldInput';
 import SizeSeries from '~components/Frame/SizeSeries';
 import {listSheetSeries} from '~config/standardSizes';
 import {useFormContext} from '~context/FormContext';
@@ -37,18 +37,18 @@ const SheetPanel = ({material, onChooseValues, children}) => {
       }>
       {children}
       <FieldPair>
-        <FormField name={w} />
-        <FormField name={h} />
+        <FieldInput name={w} />
+        <FieldInput name={h} />
       </FieldPair>
       <SheetFitNote material={material} />
-      <FormField name={price} />
+      <FieldInput name={price} />
       <Disclosure
         title="Cut width and edge trim"
         summary={`${inputs[kerf]} and ${inputs[trim]} ${settings.unit}`}
         shouldExpand={kerf in errors || trim in errors}>
         <FieldPair>
-          <FormField name={kerf} hint="Kerf: lost at each cut" />
-          <FormField name={trim} hint="Lost at each edge" />
+          <FieldInput name={kerf} hint="Kerf: lost at each cut" />
+          <FieldInput name={trim} hint="Lost at each edge" />
         </FieldPair>
       </Disclosure>
       {isPickerOpen && (

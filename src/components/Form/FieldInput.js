@@ -1,5 +1,5 @@
 /**
- * FormField: the text input of one field of the enclosing FormScreen's form.
+ * FieldInput: the text input of one field of the enclosing FormScreen's form.
  *
  * Props:
  *   name  the field's key in the form
@@ -22,7 +22,7 @@ const KEYBOARD_TYPES = {
 // KeyboardBar already has Next.
 const NUMBER_PAD_RETURN_KEY = Platform.OS === 'ios' ? undefined : 'next';
 
-const FormField = ({name, hint, placeholder, multiline, accessory}) => {
+const FieldInput = ({name, hint, placeholder, multiline, accessory}) => {
   const {fields, inputs, errors, settings, changeInput, saveEdits} =
     useFormContext();
   const {registerInput, activateField, focusNextField} = useFieldFocusContext();
@@ -56,4 +56,4 @@ const FormField = ({name, hint, placeholder, multiline, accessory}) => {
   );
 };
 
-export default FormField;
+export default FieldInput;

@@ -4,7 +4,7 @@ import useAutosaveForm from './useAutosaveForm';
 import useCommit from './useCommit';
 import useSettings from './useSettings';
 
-const useSettingsForm = () => {
+const useAppSettingsForm = () => {
   const commitChange = useCommit();
   const settings = useSettings();
   const saveValues = values => commitChange(updateSettings(values));
@@ -20,4 +20,4 @@ const useSettingsForm = () => {
   return {form, saveValues, chooseUnit};
 };
 
-export default useSettingsForm;
+export default useAppSettingsForm;
