@@ -94,5 +94,7 @@ export const parseDraft = (form, {inputs, presets = {}}, settings) =>
 export const listMissingFields = (draft, errors) =>
   Object.keys(errors).filter(name => isEmptyInput(draft.inputs[name]));
 
-/** Compares two parsed values; lengths are equal if their tick counts are. */
-export const areValuesEqual = (a, b) => (a?.ticks ?? a) === (b?.ticks ?? b);
+/** Returns a primitive for a parsed value, by which 1 in equals 2.54 cm. */
+export const getValueKey = value => value?.ticks ?? value;
+
+export const areValuesEqual = (a, b) => getValueKey(a) === getValueKey(b);

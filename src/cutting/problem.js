@@ -7,6 +7,7 @@
  * sorted by decreasing area, so that unit, order and rotation have no effect.
  */
 
+import {computeGcd} from '~utils/computeGcd';
 import {shouldYield} from './workMeter';
 
 // Sums of a few lengths up to this one are exact in floating point.
@@ -19,12 +20,6 @@ function assertInteger(name, value, min, max = Number.MAX_SAFE_INTEGER) {
       `${name} must be an integer from ${min} to ${max}, received ${value}`,
     );
   }
-}
-
-function getGreatestCommonDivisor(first, second) {
-  return second === 0
-    ? first
-    : getGreatestCommonDivisor(second, first % second);
 }
 
 /** Returns whether `size` fits a w by h rectangle in either orientation. */
@@ -94,7 +89,7 @@ export function* createProblem({sheet, pieces, kerf = 0, trim = 0}, meter) {
   const unit = groups
     .flatMap(group => [group.w, group.h])
     .concat(usableWidth, usableHeight, kerf)
-    .reduce((divisor, length) => getGreatestCommonDivisor(length, divisor));
+    .reduce((divisor, length) => computeGcd(length, divisor));
 
   const sizes = groups.map(group => {
     const {sources} = group;

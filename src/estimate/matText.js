@@ -4,10 +4,14 @@ import {classifyOverlap, formatGap} from './warnings';
 
 const AXIS_SIDES = {w: 'left and right', h: 'top and bottom'};
 
+export const formatBorders = ({side, top, bottom}, format) => ({
+  side: formatLength(side, format),
+  top: formatLength(top, format),
+  bottom: formatLength(bottom, format),
+});
+
 export const describeBorders = (borders, format) => {
-  const [side, top, bottom] = [borders.side, borders.top, borders.bottom].map(
-    border => formatLength(border, format),
-  );
+  const {side, top, bottom} = formatBorders(borders, format);
   if (top !== bottom) {
     return `Borders ${side} at the sides, ${top} top, ${bottom} bottom`;
   }

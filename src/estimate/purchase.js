@@ -33,7 +33,7 @@ const computeMaterialPurchase = (materialTotal, plansByStockKey) => {
 
 /**
  * Extends `totals` with the counts and cost to buy. `plans[i]` is the plan of
- * `totals.stocks[i]`.
+ * `totals.stocks[i]`. The result's `stocks` are ordered by material.
  */
 export const computePurchase = (totals, plans) => {
   const plansByStockKey = new Map(
@@ -50,6 +50,7 @@ export const computePurchase = (totals, plans) => {
   return {
     ...totals,
     materialTotals,
+    stocks: materialTotals.flatMap(({stocks}) => stocks),
     isPlanned: true,
     buyCost: totals.cost + extraCost,
     // For example "1 more glass sheet"; empty if the area counts suffice.

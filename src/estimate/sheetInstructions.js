@@ -50,7 +50,6 @@ const listPieces = ({pattern, sizes, firstCopyIndexes}, format) =>
           ? rooms[0].room
           : rooms.map(({room, count}) => `${room} (${count})`).join(', ');
       return {
-        pieceIndex,
         placements,
         keyLetters: getKeyLetters(index),
         portraitText: sizeText,

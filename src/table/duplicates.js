@@ -1,17 +1,17 @@
+import {getValueKey} from '~config/draft';
 import {JOB_FORM} from '~config/jobForm';
 import {decodeRecord} from '~config/records';
 import {groupBy} from '~utils/groupBy';
 
-const valuesKeyCache = new WeakMap();
+const jobKeyCache = new WeakMap();
 
-// Lengths compare by tick count, so 1 in equals 2.54 cm.
-const getValuesKey = job => {
-  if (!valuesKeyCache.has(job)) {
+const getJobKey = job => {
+  if (!jobKeyCache.has(job)) {
     const values = Object.values(decodeRecord(JOB_FORM, job));
-    const key = JSON.stringify(values.map(value => value?.ticks ?? value));
-    valuesKeyCache.set(job, key);
+    const key = JSON.stringify(values.map(getValueKey));
+    jobKeyCache.set(job, key);
   }
-  return valuesKeyCache.get(job);
+  return jobKeyCache.get(job);
 };
 
 /**
@@ -20,10 +20,10 @@ const getValuesKey = job => {
  * stored, two are new.
  */
 export const findDuplicateRows = (validRows, existingJobs) => {
-  const unmatchedJobs = groupBy(existingJobs, getValuesKey);
+  const unmatchedJobs = groupBy(existingJobs, getJobKey);
   const duplicateRows = new Set();
   for (const row of validRows) {
-    const match = unmatchedJobs.get(getValuesKey(row.job))?.pop();
+    const match = unmatchedJobs.get(getJobKey(row.job))?.pop();
     if (match) {
       duplicateRows.add(row);
     }

@@ -66,7 +66,7 @@ export const findHeader = (text, delimiters) => {
       if (hasRequiredColumns(columns)) {
         return {header: createHeader(row, delimiter, columns)};
       }
-      // One column name alone may be part of a title: "Project, Smith".
+      // One column name alone may be part of a title: "Project, Gallery".
       if (columns.length > (header?.columns.length ?? 1)) {
         header = createHeader(row, delimiter, columns);
       }

@@ -1,11 +1,10 @@
 /** Prints lengths. `format` is `{unit, inchFormat}`, as in the app settings. */
+import {computeGcd} from './computeGcd';
 import {TICKS_PER_UNIT, isFiniteDecimal, roundToHundredths} from './length';
 import {divideRounded, formatScaledInteger, trimDecimalZeros} from './numbers';
 
 const TICKS_PER_64TH_INCH = TICKS_PER_UNIT.in / 64;
 const MAX_DENOMINATOR = 128;
-
-const computeGcd = (a, b) => (b === 0 ? a : computeGcd(b, a % b));
 
 // String() is much faster than toFixed(), but uses an exponent below 1e-6.
 const formatDecimal = value =>

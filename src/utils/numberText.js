@@ -2,6 +2,9 @@
 
 const MAX_NUMBER_TEXT_LENGTH = 40;
 
+/** Captures the digits before and after a decimal point or comma. */
+export const PLAIN_DECIMAL = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
+
 const VULGAR_FRACTION = /[¼-¾⅐-⅞]/g;
 const FULL_WIDTH_ASCII = /[\uff01-\uff5e]/g;
 const ARABIC_INDIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;

@@ -1,12 +1,12 @@
 /** Parsers for prices, percentages and counts. Each returns `{value}` or `{error}`. */
 import {
+  PLAIN_DECIMAL,
   createNumberParser,
   describeInvalidNumber,
   normalizeNumberText,
 } from './numberText';
 import {FIXED_POINT_DIGITS} from './numbers';
 
-const PLAIN_DECIMAL = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
 const GROUPED_DECIMALS = [
   /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,

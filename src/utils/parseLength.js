@@ -1,20 +1,23 @@
 /** The one parser for typed and pasted lengths. */
 import {TICKS_PER_UNIT} from './length';
-import {createNumberParser, describeInvalidNumber} from './numberText';
+import {
+  PLAIN_DECIMAL,
+  createNumberParser,
+  describeInvalidNumber,
+} from './numberText';
 
 const UNIT_SUFFIXES = [
   {pattern: / ?(["“”″]|['’′]{2}|in\.?|inch|inches)$/i, unit: 'in', divisor: 1n},
   {pattern: / ?(cm\.?|centimet(re|er)s?)$/i, unit: 'cm', divisor: 1n},
   {pattern: / ?(mm\.?|millimet(re|er)s?)$/i, unit: 'cm', divisor: 10n},
 ];
-const DECIMAL = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
 const MIXED_FRACTION = /^(?:(\d+)(?: | ?- ?))?(\d+) ?\/ ?(\d+)$/;
 // "1,200 mm" is plausible both as a decimal and with a thousands separator.
 const AMBIGUOUS_MILLIMETRES = /^([1-9])[.,](\d{3}) ?m[mi]/i;
 
 /** Returns BigInt `{numerator, denominator}`, or `{error}`. */
 const parseRational = text => {
-  const decimal = DECIMAL.exec(text);
+  const decimal = PLAIN_DECIMAL.exec(text);
   if (decimal) {
     const [, whole, decimals = ''] = decimal;
     return {

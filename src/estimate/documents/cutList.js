@@ -1,7 +1,8 @@
 /** The bench's document: every mat layer, then the cuts of every sheet. */
-import {formatLength, formatSize} from '~utils/formatLength';
+import {formatSize} from '~utils/formatLength';
 import {formatCount, joinParts, joinWithAnd, toSingleLine} from '~utils/text';
 import {PLANNING_TEXT} from '../costLines';
+import {formatBorders} from '../matText';
 import {MOUNT_STYLE_LABELS} from '../mountStyles';
 import {
   describeOversizeGroup,
@@ -14,9 +15,7 @@ import {CUT_LEGEND, describeSheetGroup} from '../sheetInstructions';
 import {composeDocument} from './layout';
 
 const listMatLines = (name, {color}, {borders, opening}, format) => {
-  const [side, top, bottom] = [borders.side, borders.top, borders.bottom].map(
-    border => formatLength(border, format),
-  );
+  const {side, top, bottom} = formatBorders(borders, format);
   return [
     `  ${joinParts([name, color, `opening ${formatSize(opening, format)}`])}`,
     `    Borders: left ${side}, right ${side}, top ${top}, bottom ${bottom}`,
@@ -79,7 +78,7 @@ function* generateSections(totals, {format, projectName}) {
     return;
   }
   yield [totals.stocks.length > 0 && CUT_LEGEND];
-  for (const stock of totals.materialTotals.flatMap(({stocks}) => stocks)) {
+  for (const stock of totals.stocks) {
     yield listStockLines(stock, format);
     for (const group of listSheetGroups(stock)) {
       yield listSheetLines(group, format);

@@ -23,9 +23,7 @@ const listSheetLines = (totals, format) => {
   if (!totals.isPlanned) {
     return [PLANNING_TEXT];
   }
-  return totals.materialTotals
-    .flatMap(({stocks}) => stocks)
-    .flatMap(stock => listStockLines(stock, format));
+  return totals.stocks.flatMap(stock => listStockLines(stock, format));
 };
 
 const listKitLines = ({count, packCount, kitsPerPack}) =>
