@@ -12,7 +12,7 @@
 import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ThemedText, WrapRow} from '~components/Common';
+import {Caption, WrapRow} from '~components/Common';
 import {usePalette} from '~context/PaletteContext';
 import ContentColumn from './ContentColumn';
 
@@ -39,11 +39,7 @@ const ScreenFooter = ({
       ]}>
       <View onLayout={onLayout}>
         <ContentColumn style={styles.column}>
-          {note ? (
-            <ThemedText variant="detail" color="secondaryText">
-              {note}
-            </ThemedText>
-          ) : null}
+          {note ? <Caption>{note}</Caption> : null}
           <WrapRow>
             {keyboardBar && <View style={styles.cell}>{keyboardBar}</View>}
             {buttons && <WrapRow style={styles.cell}>{buttons}</WrapRow>}

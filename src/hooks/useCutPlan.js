@@ -40,12 +40,12 @@ const useCutPlan = () => {
     scopeLabel,
     isPlanned,
     sheet,
-    tabs: materialTotals.map(item => ({
-      value: item.sheet.material,
-      label: isPlanned
-        ? `${item.sheet.label} ${item.planCount}`
-        : item.sheet.label,
-    })),
+    tabs: Object.fromEntries(
+      materialTotals.map(item => [
+        item.sheet.material,
+        isPlanned ? `${item.sheet.label} ${item.planCount}` : item.sheet.label,
+      ]),
+    ),
     chooseMaterial,
     colorChips: plannedStocks.map(createColorChip),
     sheetCount: String(planCount),

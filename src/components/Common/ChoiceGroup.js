@@ -3,7 +3,7 @@
  *
  * Props:
  *   label     the group's accessible name
- *   options   `[{value, label}]`, or an object from value to label
+ *   options   an object from value to label
  *   value     the selected value
  *   role      'radio' | 'tab'
  *   onChange  (value) => void
@@ -13,21 +13,16 @@ import WrapRow from './WrapRow';
 
 const GROUP_ROLES = {radio: 'radiogroup', tab: 'tablist'};
 
-const listOptions = options =>
-  Array.isArray(options)
-    ? options
-    : Object.entries(options).map(([value, label]) => ({value, label}));
-
 const ChoiceGroup = ({label, options, value, role = 'radio', onChange}) => (
   <WrapRow role={GROUP_ROLES[role]} aria-label={label}>
-    {listOptions(options).map(option => (
+    {Object.entries(options).map(([optionValue, optionLabel]) => (
       <Chip
-        key={option.value}
-        label={option.label}
+        key={optionValue}
+        label={optionLabel}
         role={role}
-        isSelected={option.value === value}
+        isSelected={optionValue === value}
         fillsRow
-        onPress={() => onChange(option.value)}
+        onPress={() => onChange(optionValue)}
       />
     ))}
   </WrapRow>

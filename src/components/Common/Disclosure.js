@@ -10,6 +10,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import Caption from './Caption';
 import ThemedIcon from './ThemedIcon';
 import ThemedText from './ThemedText';
 import TouchTarget from './TouchTarget';
@@ -31,11 +32,7 @@ const Disclosure = ({title, summary, shouldExpand = false, children}) => {
         style={styles.row}>
         <View style={styles.text}>
           <ThemedText variant="strong">{title}</ThemedText>
-          {summary && !isExpanded ? (
-            <ThemedText variant="detail" color="secondaryText">
-              {summary}
-            </ThemedText>
-          ) : null}
+          {summary && !isExpanded ? <Caption>{summary}</Caption> : null}
         </View>
         <ThemedIcon icon={isExpanded ? ChevronUp : ChevronDown} size={20} />
       </TouchTarget>

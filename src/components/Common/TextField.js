@@ -9,9 +9,9 @@
  * Other props go to InputBox.
  */
 import {StyleSheet, View} from 'react-native';
+import Caption from './Caption';
 import InputBox from './InputBox';
 import StatusLine from './StatusLine';
-import ThemedText from './ThemedText';
 
 const TextField = ({
   label,
@@ -22,11 +22,7 @@ const TextField = ({
   ...inputProps
 }) => (
   <View style={styles.field}>
-    {!hidesLabel && (
-      <ThemedText aria-hidden variant="detail" color="secondaryText">
-        {label}
-      </ThemedText>
-    )}
+    {!hidesLabel && <Caption aria-hidden>{label}</Caption>}
     <View style={styles.row}>
       <InputBox
         aria-label={label}
@@ -37,11 +33,7 @@ const TextField = ({
       {accessory}
     </View>
     {error ? <StatusLine text={error} tone="error" /> : null}
-    {hint && !error ? (
-      <ThemedText variant="detail" color="secondaryText">
-        {hint}
-      </ThemedText>
-    ) : null}
+    {hint && !error ? <Caption>{hint}</Caption> : null}
   </View>
 );
 

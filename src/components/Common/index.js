@@ -1,4 +1,5 @@
 export {default as ActionButton} from './ActionButton';
+export {default as Caption} from './Caption';
 export {default as CheckRow} from './CheckRow';
 export {default as Chip} from './Chip';
 export {default as ChoiceGroup} from './ChoiceGroup';

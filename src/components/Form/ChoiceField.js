@@ -6,7 +6,7 @@
  *   onChange  (value) => void; by default it edits the form's input
  */
 import {StyleSheet, View} from 'react-native';
-import {ChoiceGroup, ThemedText} from '~components/Common';
+import {Caption, ChoiceGroup} from '~components/Common';
 import {useFormContext} from '~context/FormContext';
 
 const ChoiceField = ({name, onChange}) => {
@@ -14,9 +14,7 @@ const ChoiceField = ({name, onChange}) => {
   const {label, options} = fields[name];
   return (
     <View style={styles.field}>
-      <ThemedText variant="detail" color="secondaryText">
-        {label}
-      </ThemedText>
+      <Caption>{label}</Caption>
       <ChoiceGroup
         label={label}
         options={options}

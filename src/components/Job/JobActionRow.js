@@ -10,7 +10,7 @@
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
-import {ActionButton, ThemedText, WrapRow} from '~components/Common';
+import {ActionButton, Caption, WrapRow} from '~components/Common';
 
 const JobActionRow = ({
   isDone,
@@ -34,9 +34,7 @@ const JobActionRow = ({
         onPress={onDelete}
       />
     </WrapRow>
-    <ThemedText variant="detail" color="secondaryText">
-      Done jobs stay on file and are left out of every total.
-    </ThemedText>
+    <Caption>Done jobs stay on file and are left out of every total.</Caption>
   </>
 );
 

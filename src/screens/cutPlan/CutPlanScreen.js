@@ -1,9 +1,9 @@
 import Scissors from 'lucide-react-native/icons/scissors';
 import {
+  Caption,
   ChoiceGroup,
   EmptyMessage,
   FilterChips,
-  ThemedText,
 } from '~components/Common';
 import ListScreen from '~containers/ListScreen';
 import ScreenHeader from '~containers/ScreenHeader';
@@ -63,9 +63,7 @@ const CutPlanScreen = () => {
             />
           )}
           {items.length > 0 ? (
-            <ThemedText variant="detail" color="secondaryText">
-              {CUT_LEGEND}
-            </ThemedText>
+            <Caption>{CUT_LEGEND}</Caption>
           ) : (
             <EmptyMessage
               icon={Scissors}

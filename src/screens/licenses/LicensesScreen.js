@@ -1,5 +1,5 @@
 import licenses from '~assets/licenses.json';
-import {Disclosure, Panel, ThemedText} from '~components/Common';
+import {Caption, Disclosure, Panel} from '~components/Common';
 import ListScreen from '~containers/ListScreen';
 import ScreenHeader from '~containers/ScreenHeader';
 
@@ -8,9 +8,7 @@ const formatPackageNames = ({packages}) => packages.join(', ');
 const renderLicense = entry => (
   <Panel>
     <Disclosure title={formatPackageNames(entry)} summary={entry.license}>
-      <ThemedText variant="detail" color="secondaryText">
-        {entry.text}
-      </ThemedText>
+      <Caption>{entry.text}</Caption>
     </Disclosure>
   </Panel>
 );

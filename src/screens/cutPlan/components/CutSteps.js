@@ -5,7 +5,7 @@
  *   steps  from describeSheetGroup
  */
 import {StyleSheet, View} from 'react-native';
-import {ThemedText} from '~components/Common';
+import {Caption, ThemedText} from '~components/Common';
 
 const CutSteps = ({steps}) => (
   <View style={styles.list}>
@@ -14,12 +14,7 @@ const CutSteps = ({steps}) => (
     )}
     {steps.map(({text}, index) => (
       <View key={index} accessible style={styles.step}>
-        <ThemedText
-          variant="detail"
-          color="secondaryText"
-          style={styles.number}>
-          {index + 1}.
-        </ThemedText>
+        <Caption style={styles.number}>{index + 1}.</Caption>
         <ThemedText variant="detail" style={styles.text}>
           {text}
         </ThemedText>

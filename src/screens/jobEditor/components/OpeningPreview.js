@@ -3,7 +3,7 @@
  * its rows while the sizes are incomplete, so the fields below do not move.
  */
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import {Panel, Pill, ThemedText, WrapRow} from '~components/Common';
+import {Caption, Panel, Pill, ThemedText, WrapRow} from '~components/Common';
 import FrameDrawing from '~components/Frame/FrameDrawing';
 import {useFormContext} from '~context/FormContext';
 import {usePalette} from '~context/PaletteContext';
@@ -13,12 +13,6 @@ import {getExactLength} from '~utils/recordLengths';
 
 const DRAWING_SIZE = {width: 124, height: 144};
 const MIN_FIGURES_WIDTH = 120;
-
-const Caption = ({children}) => (
-  <ThemedText variant="detail" color="secondaryText">
-    {children}
-  </ThemedText>
-);
 
 const OpeningPreview = () => {
   const palette = usePalette();

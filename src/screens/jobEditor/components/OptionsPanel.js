@@ -1,6 +1,6 @@
 /** OptionsPanel: project, mat colours, frame price and needed parts, collapsed by default. */
 import {View} from 'react-native';
-import {CheckRow, Disclosure, Panel, ThemedText} from '~components/Common';
+import {Caption, CheckRow, Disclosure, Panel} from '~components/Common';
 import FieldInput from '~components/Form/FieldInput';
 import {useFormContext} from '~context/FormContext';
 import {hasMat} from '~estimate/mountStyles';
@@ -44,9 +44,7 @@ const OptionFields = () => {
             PART_FIELDS.forEach(name => changeInput(name, !isReadyMade))
           }
         />
-        <ThemedText variant="detail" color="secondaryText">
-          Or untick only what you don't need to buy.
-        </ThemedText>
+        <Caption>Or untick only what you don't need to buy.</Caption>
         {PART_FIELDS.map(name => (
           <CheckRow
             key={name}

@@ -8,7 +8,14 @@
  */
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {Panel, Pill, StatusLine, ThemedText, WrapRow} from '~components/Common';
+import {
+  Caption,
+  Panel,
+  Pill,
+  StatusLine,
+  ThemedText,
+  WrapRow,
+} from '~components/Common';
 import FrameDrawing from '~components/Frame/FrameDrawing';
 import {MOUNT_STYLE_LABELS} from '~estimate/mountStyles';
 import {listJobWarnings} from '~estimate/warningSummary';
@@ -39,12 +46,8 @@ const JobRow = ({summary, showsProject}) => {
                 {showsProject && job.project !== '' && (
                   <ThemedText variant="detail">{job.project}</ThemedText>
                 )}
-                <ThemedText variant="detail" color="secondaryText">
-                  Frame {frameText}
-                </ThemedText>
-                <ThemedText variant="detail" color="secondaryText">
-                  Opening {openingText}
-                </ThemedText>
+                <Caption>Frame {frameText}</Caption>
+                <Caption>Opening {openingText}</Caption>
               </View>
               <ThemedText variant="heading">× {job.quantity}</ThemedText>
             </WrapRow>

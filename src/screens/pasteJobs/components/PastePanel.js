@@ -6,7 +6,13 @@
  *   onChange  (text) => void
  */
 import {StyleSheet} from 'react-native';
-import {ActionButton, Panel, TextField, ThemedText} from '~components/Common';
+import {
+  ActionButton,
+  Caption,
+  Panel,
+  TextField,
+  ThemedText,
+} from '~components/Common';
 import {TEXT_VARIANTS} from '~theme/typography';
 
 const EXAMPLE_TABLE = [
@@ -28,10 +34,10 @@ const PastePanel = ({text, onChange}) => (
     />
     {text === '' ? (
       <>
-        <ThemedText variant="detail" color="secondaryText">
+        <Caption>
           Copy the rows together with their header, then paste them above. Tabs,
           commas and semicolons all work. For example:
-        </ThemedText>
+        </Caption>
         <ThemedText variant="document">{EXAMPLE_TABLE}</ThemedText>
       </>
     ) : (

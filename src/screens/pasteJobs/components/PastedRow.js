@@ -5,19 +5,19 @@
  *   row  from parseJobTable
  */
 import {StyleSheet} from 'react-native';
-import {Panel, Pill, StatusLine, ThemedText} from '~components/Common';
+import {Caption, Panel, Pill, StatusLine} from '~components/Common';
 import {describeJob} from '~estimate/documents/receipt';
 import {listJobWarnings} from '~estimate/warningSummary';
 import useJobSummary from '~hooks/useJobSummary';
-import {joinParts, toSingleLine} from '~utils/text';
+import {joinParts} from '~utils/text';
 
 const JobDetails = ({job}) => {
   const summary = useJobSummary(job);
   return (
     <>
-      <ThemedText variant="detail" color="secondaryText">
+      <Caption>
         {joinParts([job.project, describeJob(summary), job.isDone && 'done'])}
-      </ThemedText>
+      </Caption>
       {listJobWarnings(summary).map(warning => (
         <StatusLine key={warning} text={warning} tone="warning" />
       ))}
@@ -27,7 +27,7 @@ const JobDetails = ({job}) => {
 
 const PastedRow = ({row}) => (
   <Panel
-    title={joinParts([`Row ${row.rowNumber}`, toSingleLine(row.label)])}
+    title={joinParts([`Row ${row.rowNumber}`, row.label])}
     accessory={row.isDuplicate && <Pill label="Already there" tone="warning" />}
     style={styles.panel}>
     {row.job && <JobDetails job={row.job} />}

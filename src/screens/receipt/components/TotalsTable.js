@@ -1,6 +1,6 @@
 /** TotalsTable: the counts and costs, outside the copied text. */
 import {StyleSheet, View} from 'react-native';
-import {ThemedText, WrapRow} from '~components/Common';
+import {Caption, ThemedText, WrapRow} from '~components/Common';
 import {usePalette} from '~context/PaletteContext';
 import {
   appendUnreliableMark,
@@ -25,11 +25,7 @@ const TotalRow = ({label, detail, value, variant = 'label', color}) => (
         {value}
       </ThemedText>
     </WrapRow>
-    {detail ? (
-      <ThemedText variant="detail" color="secondaryText">
-        {detail}
-      </ThemedText>
-    ) : null}
+    {detail ? <Caption>{detail}</Caption> : null}
   </View>
 );
 

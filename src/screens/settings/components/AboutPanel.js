@@ -1,6 +1,12 @@
 /** AboutPanel: the version, the disclaimer, privacy and the licences. */
 import {useNavigation} from '@react-navigation/native';
-import {ActionButton, Panel, Pill, ThemedText} from '~components/Common';
+import {
+  ActionButton,
+  Caption,
+  Panel,
+  Pill,
+  ThemedText,
+} from '~components/Common';
 import {DISCLAIMER} from '~estimate/documents/layout';
 import packageConfig from '../../../../package.json';
 
@@ -11,15 +17,15 @@ const AboutPanel = () => {
       title="About"
       accessory={<Pill label={`Fourply version ${packageConfig.version}`} />}>
       <ThemedText variant="label">{DISCLAIMER}</ThemedText>
-      <ThemedText variant="detail" color="secondaryText">
+      <Caption>
         Fourply is an estimating aid. It doesn't measure artwork, cut mats or
         place orders, and it gives no conservation or professional framing
         advice.
-      </ThemedText>
-      <ThemedText variant="detail" color="secondaryText">
+      </Caption>
+      <Caption>
         It works offline, with no account or tracking. Your data leaves this
         phone only when you copy or share it.
-      </ThemedText>
+      </Caption>
       <ActionButton
         label="Licences"
         onPress={() => navigation.navigate('Licenses')}

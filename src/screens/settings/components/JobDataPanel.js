@@ -2,7 +2,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Trash from 'lucide-react-native/icons/trash';
-import {ActionButton, Panel, ThemedText, WrapRow} from '~components/Common';
+import {ActionButton, Caption, Panel, WrapRow} from '~components/Common';
 import ExportButtons from '~components/Export/ExportButtons';
 import useJobActions from '~hooks/useJobActions';
 import useJobExport from '~hooks/useJobExport';
@@ -30,10 +30,10 @@ const JobDataPanel = () => {
 
   return (
     <Panel title="Your jobs">
-      <ThemedText variant="detail" color="secondaryText">
+      <Caption>
         Jobs are stored only on this phone. Send them as rows to open them in a
         spreadsheet, keep a backup or move to a new phone.
-      </ThemedText>
+      </Caption>
       <WrapRow>
         <ExportButtons
           subject="all jobs"

@@ -1,6 +1,6 @@
 /** UnreadableDataPanel: shares or discards stored data that could not be read. */
 import Trash from 'lucide-react-native/icons/trash';
-import {ActionButton, Panel, ThemedText, WrapRow} from '~components/Common';
+import {ActionButton, Caption, Panel, WrapRow} from '~components/Common';
 import ExportButtons from '~components/Export/ExportButtons';
 import useRecovery from '~hooks/useRecovery';
 import {useConfirmation} from '~providers/ConfirmationProvider';
@@ -27,10 +27,10 @@ const UnreadableDataPanel = () => {
 
   return (
     <Panel title="Unreadable data">
-      <ThemedText variant="detail" color="secondaryText">
+      <Caption>
         Fourply kept saved data that it couldn't read in full. Rooms, sizes and
         notes may still be legible in the text.
-      </ThemedText>
+      </Caption>
       <WrapRow>
         <ExportButtons
           subject="data"
